@@ -30,6 +30,8 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      // fast-check, dayjs and papaparse document their calls as members of the default export.
+      'import/no-named-as-default-member': 'off',
     },
   },
   {

@@ -14,7 +14,7 @@ export const formatElapsed = (ms) => formatClock(ms).replace(/^(00:)?0?/, '');
 
 /** For totals: "2 h 5 min", "3 h", "45 min", and "20 s" under a minute. Never rounds up. */
 export function formatDuration(ms) {
-  if (ms >= SECOND && ms < MINUTE) return `${Math.floor(ms / SECOND)} s`;
+  if (ms > 0 && ms < MINUTE) return `${Math.floor(ms / SECOND)} s`;
   const hours = Math.floor(ms / HOUR);
   const minutes = Math.floor((ms % HOUR) / MINUTE);
   if (hours === 0) return `${minutes} min`;

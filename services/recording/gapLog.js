@@ -1,0 +1,94 @@
+import { SECOND } from '../../constants/limits';
+import { newId } from '../../utils/session';
+
+// iOS tells of a lock about 10 s after it. Any later, and the student left first and locked then.
+const LATE_SIGNAL_MS = 20 * SECOND;
+
+// The camera can stop a moment before the app hears that it is leaving.
+const LEAVING_MS = 2 * SECOND;
+
+// From unlocking or hanging up until the app is back in front.
+const RETURNING_MS = 5 * SECOND;
+
+// The camera permission dialog may still be closing when a first session starts.
+const DIALOG_CLOSING_MS = SECOND;
+
+const isLockOrCall = (reason) => reason === 'screen_locked' || reason === 'call';
+const isAway = (reason) => isLockOrCall(reason) || reason === 'background';
+const isCameraFault = (reason) => reason === 'camera_in_use' || reason === 'camera_error';
+
+/** Whether `reason`, heard at `at`, is what the open gap was about from its start. */
+function corrects(gap, reason, at) {
+  const age = at - gap.startedAt;
+  if (age === 0) return true;
+  if (gap.reason === 'background') return isLockOrCall(reason) && age <= LATE_SIGNAL_MS;
+  return isCameraFault(gap.reason) && isAway(reason) && age <= LEAVING_MS;
+}
+
+/** One session's gaps: in order, never overlapping, only the last open, and stored at once. */
+export function createGapLog(repository, session, storedGaps) {
+  let gaps = storedGaps;
+
+  const last = () => gaps[gaps.length - 1];
+  const openGap = () => (last()?.endedAt === null ? last() : null);
+
+  function put(gap) {
+    gaps = [...gaps.filter(({ id }) => id !== gap.id), gap];
+    repository.addGap(gap);
+  }
+
+  function dropLast() {
+    gaps = gaps.slice(0, -1);
+    repository.saveGaps(session.id, gaps);
+  }
+
+  function open(reason, at) {
+    if (last()?.endedAt === at && last().reason === reason) put({ ...last(), endedAt: null });
+    else put({ id: newId(at), sessionId: session.id, startedAt: at, endedAt: null, reason });
+  }
+
+  function close(gap, at) {
+    const before = gaps[gaps.length - 2];
+    const awayMs = gap.reason === 'background' ? at - gap.startedAt : Infinity;
+    if (
+      awayMs <= RETURNING_MS &&
+      before?.endedAt === gap.startedAt &&
+      isLockOrCall(before.reason)
+    ) {
+      dropLast();
+      put({ ...before, endedAt: at });
+    } else if (
+      awayMs < DIALOG_CLOSING_MS &&
+      gap.startedAt - session.startedAt < DIALOG_CLOSING_MS
+    ) {
+      dropLast();
+    } else {
+      gaps = [...gaps.slice(0, -1), { ...gap, endedAt: at }];
+      repository.closeGap(session.id, gap.id, at);
+    }
+  }
+
+  /** From `time` on the video is paused for `reason`, or not paused when that is null. */
+  function set(reason, time) {
+    const gap = openGap();
+    if ((gap?.reason ?? null) === reason) return;
+    const at = Math.max(time, last()?.endedAt ?? last()?.startedAt ?? session.startedAt);
+    if (gap && reason && corrects(gap, reason, at)) {
+      dropLast();
+      open(reason, gap.startedAt);
+      return;
+    }
+    if (gap) close(gap, at);
+    if (reason) open(reason, at);
+  }
+
+  return {
+    list: () => gaps,
+    set,
+    /** The app was killed at `at`. If it had gone behind a lock or a call, that gap goes on. */
+    setKilled(at) {
+      const wasAway = last()?.endedAt === at && isAway(last().reason);
+      set(wasAway ? last().reason : 'background', at);
+    },
+  };
+}

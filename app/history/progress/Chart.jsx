@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Text } from 'react-native-svg';
+import { useTextStyle } from '../../../components/AppText';
+import { useGutters } from '../../../components/ScreenFrame';
+import { SPACE } from '../../../constants/theme';
+import { usePalette } from '../../../context/palette';
+import { useViewport } from '../../../context/viewport';
+
+/** The room inside a card. It is reckoned, not measured, so that a chart is in the first paint. */
+export const useChartWidth = () =>
+  useViewport().width - 2 * (useGutters().paddingHorizontal + SPACE.lg);
+
+/** Labels grow only a little with the phone's text size, since the chart cannot grow with them. */
+export const useLabelStyle = () => useTextStyle('small', { mostScale: 1.2 });
+
+/** A drawing that a screen reader hears as `words`. `onTap` gets the point that was touched. */
+export function Chart({ width, height, words, onTap, testID, children }) {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={words}
+      testID={testID}
+      style={{ width, height }}
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({ nativeEvent }) => onTap(nativeEvent.locationX, nativeEvent.locationY)}
+    >
+      <View aria-hidden style={styles.drawing}>
+        <Svg width={width} height={height}>
+          {children}
+        </Svg>
+      </View>
+    </View>
+  );
+}
+
+/** `y` is the middle of the letters, and `anchor` says which part of them is at `x`. */
+export function ChartLabel({ x, y, anchor = 'start', color = 'quiet', children }) {
+  const { fontFamily, fontSize } = useLabelStyle();
+  return (
+    <Text
+      x={x}
+      y={y + fontSize * 0.36}
+      textAnchor={anchor}
+      fontFamily={fontFamily}
+      fontSize={fontSize}
+      fill={usePalette()[color]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+// A touch is located within the view that it lands on, which must be the chart and not a shape.
+const styles = StyleSheet.create({ drawing: { pointerEvents: 'none' } });

@@ -1,0 +1,64 @@
+import { Group } from '../../components/Group';
+import { Row } from '../../components/Row';
+import { Segmented } from '../../components/Segmented';
+import { Stepper } from '../../components/Stepper';
+import { MINUTE } from '../../constants/limits';
+import { useServices } from '../../context/services';
+import { useSettings } from '../../context/settings';
+import { timeOn } from '../../utils/days';
+import { formatDuration, formatTime } from '../../utils/format';
+
+// A restored backup can hold other values than these, and the steppers lead back from them.
+const GOAL_STEP_MIN = 15;
+const MOST_GOAL_MIN = 12 * 60;
+const LATEST_DAY_END_HOUR = 6;
+
+const WEEK_STARTS = [
+  { value: 6, label: 'Sat' },
+  { value: 0, label: 'Sun' },
+  { value: 1, label: 'Mon' },
+];
+
+export function GoalGroup() {
+  const { locale } = useServices();
+  const [{ dailyGoalMin, weekStart, dayEndHour }, saveSettings] = useSettings();
+  const dayEnd = formatTime(timeOn(0, dayEndHour), locale.uses24HourClock());
+  const note =
+    dayEndHour === 0
+      ? 'If you work past midnight, end the day later to keep the night in one day’s total.'
+      : `Time studied between midnight and ${dayEnd} counts towards the day before.`;
+
+  return (
+    <Group title="Goal and days" note={note}>
+      <Row icon="flag-outline" label="Daily goal">
+        <Stepper
+          name="daily goal"
+          text={dailyGoalMin === 0 ? 'Off' : formatDuration(dailyGoalMin * MINUTE)}
+          value={Math.ceil(dailyGoalMin / GOAL_STEP_MIN) * GOAL_STEP_MIN}
+          least={0}
+          most={Math.max(MOST_GOAL_MIN, dailyGoalMin)}
+          step={GOAL_STEP_MIN}
+          onChange={(value) => saveSettings({ dailyGoalMin: value })}
+        />
+      </Row>
+      <Row icon="calendar-outline" label="Week starts">
+        <Segmented
+          label="Week starts"
+          options={WEEK_STARTS}
+          value={weekStart}
+          onChange={(value) => saveSettings({ weekStart: value })}
+        />
+      </Row>
+      <Row icon="moon-outline" label="Day ends at">
+        <Stepper
+          name="day’s last hour"
+          text={dayEnd}
+          value={dayEndHour}
+          least={0}
+          most={Math.max(LATEST_DAY_END_HOUR, dayEndHour)}
+          onChange={(value) => saveSettings({ dayEndHour: value })}
+        />
+      </Row>
+    </Group>
+  );
+}

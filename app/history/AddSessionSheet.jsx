@@ -1,0 +1,89 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { MomentField } from '../../components/MomentField';
+import { SubjectField } from '../../components/SubjectField';
+import { TextField } from '../../components/TextField';
+import { HOUR, MAX_NOTE_LENGTH } from '../../constants/limits';
+import { useAttempt } from '../../context/attempt';
+import { useHistoryFilter } from '../../context/historyFilter';
+import { useServices } from '../../context/services';
+import { formatDuration } from '../../utils/format';
+import { FormSheet } from './FormSheet';
+
+const daysLater = (time, days) => dayjs(time).add(days, 'day').valueOf();
+
+const datesBetween = (from, to) => dayjs(to).startOf('day').diff(dayjs(from).startOf('day'), 'day');
+
+/** The hour up to this time of day, on the day and in the subject that History is narrowed to. */
+function firstGuess(now, { subject, day, calendar }) {
+  const endedAt = daysLater(dayjs(now).startOf('minute'), (day ?? calendar.today) - calendar.today);
+  return { subject: subject ?? '', note: '', startedAt: endedAt - HOUR, endedAt };
+}
+
+/** For studying that was done without the timer. */
+export function AddSessionSheet({ onClose }) {
+  const { library, clock } = useServices();
+  const filter = useHistoryFilter();
+  const { attempt, busy, error, clearError } = useAttempt();
+  const [initial] = useState(() => firstGuess(clock.now(), filter));
+  // The form keeps each field's last whole time. `unfinished` marks one that is half typed.
+  const [form, setForm] = useState(initial);
+  const [unfinished, setUnfinished] = useState({ start: false, end: false });
+
+  function change(changes) {
+    setForm({ ...form, ...changes });
+    clearError();
+  }
+
+  function changeStart(startedAt) {
+    // The end follows the start to another date.
+    const days = startedAt === null ? 0 : datesBetween(form.startedAt, startedAt);
+    setUnfinished({ start: startedAt === null, end: unfinished.end && days === 0 });
+    if (startedAt !== null) change({ startedAt, endedAt: daysLater(form.endedAt, days) });
+  }
+
+  function changeEnd(endedAt) {
+    setUnfinished({ ...unfinished, end: endedAt === null });
+    if (endedAt !== null) change({ endedAt });
+  }
+
+  async function save() {
+    if (await attempt(() => library.addSession(form))) onClose();
+  }
+
+  const whole = !unfinished.start && !unfinished.end;
+  const studiedMs = form.endedAt - form.startedAt;
+  return (
+    <FormSheet
+      title="Add a session"
+      typed={form.subject !== initial.subject || form.note !== ''}
+      onClose={onClose}
+    >
+      <SubjectField value={form.subject} onChangeText={(subject) => change({ subject })} />
+      <MomentField label="Started" initial={form.startedAt} onChange={changeStart} />
+      <MomentField
+        key={datesBetween(initial.startedAt, form.startedAt)}
+        label="Ended"
+        initial={form.endedAt}
+        onChange={changeEnd}
+      />
+      <TextField
+        label="Note"
+        placeholder="What did you work on?"
+        most={MAX_NOTE_LENGTH}
+        value={form.note}
+        onChangeText={(note) => change({ note })}
+      />
+      <ErrorText message={error} />
+      {!error && whole && studiedMs > 0 && (
+        <AppText variant="detail" color="quiet" centered>
+          Adds {formatDuration(studiedMs)} to your history, marked as edited.
+        </AppText>
+      )}
+      <Button label="Save" disabled={busy || !whole} onPress={save} />
+    </FormSheet>
+  );
+}

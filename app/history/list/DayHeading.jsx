@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { SPACE } from '../../../constants/theme';
+import { useDayParts } from '../../../context/progress';
+import { dayName } from '../../../utils/dayWords';
+import { formatDuration } from '../../../utils/format';
+import { sumOf } from '../../../utils/numbers';
+import { oneDay } from '../../../utils/periods';
+import { totalOf } from '../../../utils/totals';
+
+/**
+ * A date and its total, which is the activity grid's. Late sessions move time between neighbouring
+ * days, so where the total is not that of the rows below, the heading says what it counts.
+ */
+export function DayHeading({ day, sessionsOn, calendar }) {
+  const nearby = useMemo(() => [day + 1, day, day - 1].flatMap(sessionsOn), [day, sessionsOn]);
+  const total = totalOf(useDayParts(nearby, oneDay(day), calendar));
+  const sumOfRows = sumOf(sessionsOn(day), (session) => session.studiedMs);
+  return (
+    <View accessible role="heading" aria-level={2} testID="history-day" style={styles.heading}>
+      <AppText variant="overline" style={styles.name}>
+        {dayName(day, calendar.today)}
+      </AppText>
+      <AppText variant="detail" weight="medium" color="quiet">
+        {formatDuration(total)}
+        {total !== sumOfRows && ' on this day'}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+    paddingHorizontal: SPACE.xs,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.sm,
+  },
+  name: { flexShrink: 1 },
+});

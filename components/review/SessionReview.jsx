@@ -1,0 +1,104 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/theme';
+import { useDraft } from '../../context/draft';
+import { useClip, useTimeline } from '../../context/review';
+import { useServices } from '../../context/services';
+import { useViewport } from '../../context/viewport';
+import { formatDay } from '../../utils/format';
+import { toWallTime } from '../../utils/session';
+import { subjectLabel } from '../../utils/subjects';
+import { GapList } from '../GapList';
+import { Group } from '../Group';
+import { Row } from '../Row';
+import { Screen } from '../Screen';
+import { SubjectField } from '../SubjectField';
+import { ChangeEndSheet } from './ChangeEndSheet';
+import { ClipView } from './ClipView';
+import { ClipFigures, TimeFigures } from './Figures';
+import { MissingClip } from './MissingClip';
+import { ReviewFooter } from './ReviewFooter';
+import { TimelineCard } from './TimelineCard';
+
+const LEAST_FIGURES_WIDTH = 164;
+
+/**
+ * A finished session, as both the summary and the detail screen show it. Each adds its own
+ * `figures` under the studied time, `fields` under the subject, and `actions` at the foot.
+ */
+export function SessionReview({ session, title, back, figures, fields, actions, onDone }) {
+  const { clock } = useServices();
+  const { fontScale } = useViewport();
+  const clip = useClip(session);
+  const { gaps, timeline } = useTimeline(session);
+  const subject = useDraft(session, 'subject');
+  const screen = useRef(null);
+  const [changingEnd, setChangingEnd] = useState(false);
+
+  const ready = clip.status === 'ready';
+  const hasClip = ready || clip.status === 'opening';
+
+  function showCut(gap) {
+    clip.playback.show(timeline.frameAfter(gap));
+    screen.current.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      ref={screen}
+      back={back}
+      fact={formatDay(toWallTime(session, session.startedAt), clock.now())}
+      title={title ?? subjectLabel(session.subject)}
+      footer={
+        (hasClip || onDone) && (
+          <ReviewFooter
+            session={{ ...session, subject: subject.value }}
+            shareable={hasClip}
+            onDone={onDone}
+          />
+        )
+      }
+    >
+      <View style={styles.cards}>
+        <View style={styles.top}>
+          <View style={[styles.figures, { flexBasis: LEAST_FIGURES_WIDTH * fontScale }]}>
+            <TimeFigures session={session} />
+            {figures}
+          </View>
+          {hasClip && <ClipView session={session} clip={clip} />}
+        </View>
+        {!hasClip && <MissingClip session={session} status={clip.status} />}
+        {timeline && clip.status !== 'opening' && (
+          <TimelineCard session={session} timeline={timeline} playback={ready && clip.playback} />
+        )}
+        {session.frameCount > 0 && <ClipFigures session={session} />}
+      </View>
+      <SubjectField {...subject} />
+      {fields}
+      {gaps && (gaps.length > 0 || session.origin === 'timed') && (
+        <GapList
+          title={session.videoEnabled ? 'Gaps in the video' : 'Pauses'}
+          session={session}
+          gaps={gaps}
+          onPressGap={ready ? showCut : undefined}
+        />
+      )}
+      <Group>
+        <Row
+          icon="create-outline"
+          label="Change the end"
+          detail="I forgot to press End"
+          onPress={() => setChangingEnd(true)}
+        />
+      </Group>
+      {actions}
+      {changingEnd && <ChangeEndSheet session={session} onClose={() => setChangingEnd(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACE.sm },
+  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.sm },
+  figures: { flexGrow: 1, flexShrink: 1, gap: SPACE.sm },
+});

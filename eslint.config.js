@@ -43,5 +43,7 @@ module.exports = defineConfig([
       'test/**',
     ],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // Playwright reads a fixture's needs from its first parameter, which must be a pattern.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
 ]);

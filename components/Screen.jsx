@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { SPACE, TOUCH } from '../constants/theme';
@@ -10,6 +10,7 @@ import { ScreenHeader } from './ScreenHeader';
 
 /** A scrolling screen under a large title. Its `footer` stays put, above the tab bar. */
 export function Screen({
+  ref,
   fact,
   title,
   back,
@@ -26,6 +27,7 @@ export function Screen({
   const keyboardOpen = useKeyboardOpen();
   const scroller = useRef(null);
   const content = useRef(null);
+  useImperativeHandle(ref, () => scroller.current);
 
   useEffect(() => {
     if (!keyboardOpen) return;

@@ -3,7 +3,7 @@ import { createAnchorLog } from './anchorLog';
 import { closeClip } from './completion';
 
 /** A running session's clip and the times of its frames. All its work goes through the queue. */
-export function createClip({ timelapse, repository, queue }, session, storedAnchors) {
+export function createClip({ timelapse, repository }, queue, { session, anchors: storedAnchors }) {
   const { videoPath, intervalSec } = session;
   const anchors = createAnchorLog(repository, session, storedAnchors);
   let size = { frameCount: session.frameCount, videoBytes: session.videoBytes };
@@ -11,28 +11,31 @@ export function createClip({ timelapse, repository, queue }, session, storedAnch
   let nextIndex = session.frameCount;
   let isOpen = false;
 
-  function measure({ frameCount, bytes, pending = 0 }) {
+  function measure({ frameCount, bytes, frameIndex = frameCount - 1 }) {
     size = { frameCount, videoBytes: bytes };
-    nextIndex = frameCount + pending;
+    nextIndex = frameIndex + 1;
   }
 
-  async function open(firstStill) {
-    if (size.frameCount > 0) {
-      measure(await timelapse.reopen(videoPath));
-    } else {
-      const { width, height } = await timelapse.frameSize(firstStill);
-      const maxFrames = Math.ceil(MAX_SESSION_MS / (intervalSec * SECOND)) + 1;
-      await timelapse.open(videoPath, width, height, CLIP_FPS, { maxFrames });
-    }
-    isOpen = true;
+  async function create(firstStill) {
+    const { width, height } = await timelapse.frameSize(firstStill);
+    const maxFrames = Math.ceil(MAX_SESSION_MS / (intervalSec * SECOND));
+    await timelapse.open(videoPath, width, height, CLIP_FPS, { maxFrames });
+    return { frameCount: 0, bytes: 0 };
   }
+
+  // The file knows best whether there is a clip to continue: the stored count can be a kill behind.
+  const open = (still) =>
+    timelapse
+      .reopen(videoPath)
+      .catch((error) => (error.code === 'ERR_NO_CLIP' ? create(still) : Promise.reject(error)));
 
   async function rest() {
     if (isOpen) measure(await timelapse.rest());
   }
 
   async function add(uri, time, caption) {
-    if (!isOpen) await open(uri);
+    if (!isOpen) measure(await open(uri));
+    isOpen = true;
     // The time is stored first, so that no kill leaves a frame without one.
     await anchors.note(nextIndex, time);
     try {
@@ -41,7 +44,7 @@ export function createClip({ timelapse, repository, queue }, session, storedAnch
       await rest();
       throw error;
     }
-    // An encoder that had to be replaced took its frames with it, and this one moved up.
+    // If the encoder had to be replaced, it took its frames with it and this one moved up.
     await anchors.note(nextIndex - 1, time);
   }
 

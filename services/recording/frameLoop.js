@@ -11,7 +11,8 @@ const AFTER_RETURN_MS = SECOND;
  * still at work is skipped. The loop has no timer: its run calls `update`, and is called back
  * through `onChange(at?)` when the conditions or the clip have changed.
  */
-export function createFrameLoop(services, { currentSession, time, conditions, clip, onChange }) {
+export function createFrameLoop(services, parts, onChange) {
+  const { currentSession, time, conditions, gaps, clip } = parts;
   const rhythm = createRhythm(currentSession(), time.now());
   let isTicking = false;
   let cameraSince = null;
@@ -33,9 +34,9 @@ export function createFrameLoop(services, { currentSession, time, conditions, cl
     try {
       uri = await still.uri;
       if (uri === null) return;
-      conditions.cameraWorked();
-      onChange(takenAt);
       await clip.add(uri, takenAt, captionAt(session, takenAt));
+      conditions.cameraWorked();
+      gaps.filmedAt(takenAt);
     } catch {
       conditions.cameraFailed();
     }

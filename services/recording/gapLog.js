@@ -37,6 +37,11 @@ export function createGapLog(repository, session, storedGaps) {
     repository.addGap(gap);
   }
 
+  function endGap({ id }, endedAt) {
+    gaps = gaps.map((gap) => (gap.id === id ? { ...gap, endedAt } : gap));
+    repository.closeGap(session.id, id, endedAt);
+  }
+
   function dropLast() {
     gaps = gaps.slice(0, -1);
     repository.saveGaps(session.id, gaps);
@@ -63,8 +68,7 @@ export function createGapLog(repository, session, storedGaps) {
     ) {
       dropLast();
     } else {
-      gaps = [...gaps.slice(0, -1), { ...gap, endedAt: at }];
-      repository.closeGap(session.id, gap.id, at);
+      endGap(gap, at);
     }
   }
 
@@ -85,6 +89,11 @@ export function createGapLog(repository, session, storedGaps) {
   return {
     list: () => gaps,
     set,
+    /** A retry's frame may reach the clip after a pause has closed the fault's gap around it. */
+    filmedAt(time) {
+      const gap = gaps.find(({ startedAt, endedAt }) => startedAt < time && time < (endedAt ?? 0));
+      if (gap) endGap(gap, time);
+    },
     /** The app was killed at `at`. If it had gone behind a lock or a call, that gap goes on. */
     setKilled(at) {
       const wasAway = last()?.endedAt === at && isAway(last().reason);

@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { createQueue } from '../../utils/queue';
 import { createRecovery } from './recovery';
 import { createRun } from './run';
 import { lackOfRoom } from './supplies';
@@ -29,7 +28,6 @@ const IDLE = {
 export function createRecorder(services) {
   const { clock, repository, files } = services;
   const state = createStore(() => ({ ...IDLE, ended: null, interrupted: null }));
-  const queue = createQueue();
   const recovery = createRecovery(services);
   let run = null;
   let launching = null;
@@ -41,10 +39,11 @@ export function createRecorder(services) {
     if (Object.keys(changes).some((key) => changes[key] !== current[key])) state.setState(changes);
   }
 
+  const settings = () => repository.state.getState().settings;
   const publishOffer = () => publish({ interrupted: recovery.offer() });
 
   function begin(stored) {
-    run = createRun({ ...services, queue }, stored, { publish, onDeadline: end });
+    run = createRun(services, stored, { publish, onDeadline: end });
     run.begin();
     publish({ ended: null, interrupted: recovery.offer() });
   }
@@ -76,14 +75,14 @@ export function createRecorder(services) {
       const leftOver = repository
         .unfinished()
         .filter(({ id }) => id !== state.getState().session?.id);
-      launching ??= queue.run(() => recovery.recoverAll(leftOver).then(publishOffer));
+      launching ??= recovery.recoverAll(leftOver).then(publishOffer);
       return launching;
     },
 
     /** Takes `{ subject, camera, videoEnabled, clockInClip }`. The clock runs on return. */
     start(choices) {
       if (run || reviving) return;
-      const { intervalSec } = repository.getSettings();
+      const { intervalSec } = settings();
       begin({ session: started({ ...choices, intervalSec }, clock.now()), gaps: [], anchors: [] });
     },
     pause: () => run?.pause(),
@@ -108,14 +107,14 @@ export function createRecorder(services) {
 
     studiedNow: () => run?.studiedNow() ?? 0,
     /** The warning before Start: resolves to `{ freeBytes, neededBytes }`, or null for none. */
-    lacksRoom: () => lackOfRoom(files, repository.getSettings()),
+    lacksRoom: () => lackOfRoom(files, settings()),
 
     /** Resolves once no still, encode or write is in flight. It needs no timer to fire. */
     async settled() {
+      await launching;
       await reviving;
       await run?.settled();
       await ending;
-      await queue.settled();
       await repository.settled();
     },
   };

@@ -1,3 +1,4 @@
+import { createQueue } from '../../utils/queue';
 import { studiedTime } from '../../utils/session';
 import { createCheckpoints } from './checkpoints';
 import { createClip } from './clip';
@@ -15,24 +16,20 @@ import { deadlineOf, paused, resumed, stopped } from './transitions';
  * `publish` is handed the recorder's live state, and `onDeadline` is asked to end the run at 12 h.
  */
 export function createRun(services, stored, { publish, onDeadline }) {
-  const { clock, repository, signals, appState, display, notices, queue } = services;
+  const { clock, repository, signals, appState, display, notices } = services;
   let { session } = stored;
   let cancelTimer = null;
   let subscriptions = [];
 
   const currentSession = () => session;
+  const queue = createQueue();
   const time = createSessionClock(clock, session);
   const conditions = createConditions(services);
   const gaps = createGapLog(repository, session, stored.gaps);
-  const clip = createClip(services, session, stored.anchors);
-  const checkpoints = createCheckpoints(repository, { currentSession, time, clip });
-  const frames = createFrameLoop(services, {
-    currentSession,
-    time,
-    conditions,
-    clip,
-    onChange: step,
-  });
+  const clip = createClip(services, queue, stored);
+  const parts = { currentSession, time, conditions, gaps, clip };
+  const checkpoints = createCheckpoints(repository, parts);
+  const frames = createFrameLoop(services, parts, step);
 
   /** `at` is when the event happened, if that was before it was heard of. */
   function step(at = time.now()) {
@@ -108,16 +105,19 @@ export function createRun(services, stored, { publish, onDeadline }) {
     async end() {
       cancelTimer?.();
       store(stopped(session, time.now()));
-      subscriptions.forEach((unsubscribe) => unsubscribe());
       gaps.set(null, session.endedAt);
       publish({ session, gaps: gaps.list(), capturing: false });
       await frames.stop();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
       publish({ wantsCamera: false });
       complete(repository, session, await clip.close());
       if (session.endedAt === deadlineOf(session)) notices.show('auto_ended');
       return session;
     },
     studiedNow: () => studiedTime(session, Math.min(time.now(), deadlineOf(session))),
-    settled: frames.settled,
+    async settled() {
+      await frames.settled();
+      await queue.settled();
+    },
   };
 }

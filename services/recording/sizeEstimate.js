@@ -4,7 +4,7 @@ const FEWEST_FRAMES = 30;
 /** Folds a finished clip into the running average of bytes a frame, weighted by frames. */
 export function learnFrameSize(repository, { frameCount, frameBytes }) {
   if (frameCount < FEWEST_FRAMES) return;
-  const { bytesPerFrameEstimate, estimateFrames } = repository.getSettings();
+  const { bytesPerFrameEstimate, estimateFrames } = repository.state.getState().settings;
   const frames = estimateFrames + frameCount;
   const bytes = bytesPerFrameEstimate * estimateFrames + frameBytes;
   repository.saveSettings({ bytesPerFrameEstimate: bytes / frames, estimateFrames: frames });

@@ -1,0 +1,91 @@
+import { isFinished } from '../../utils/session';
+import { createSessionHead } from './sessionHead';
+import { createSessionIndex, isUnfinished, newestFirst } from './sessionIndex';
+import { createSessionPages } from './sessionPages';
+import { takeFitting } from './valueSize';
+
+const NEWEST_IN_HEAD = 20;
+
+/** Keeps the sessions: decides which belong in `sessions` and which on pages, and in what order. */
+export function createSessionStore({ guarded, writes, state, clock, onChange }) {
+  const index = createSessionIndex();
+  const head = createSessionHead({ guarded, index });
+  const pages = createSessionPages({ guarded, index });
+  let plannedFor = null;
+
+  function publish() {
+    const sessions = index.finished();
+    if (sessions !== state.getState().sessions) state.setState({ sessions });
+  }
+
+  function newestBeside(others) {
+    const newest = index.finished().slice(0, NEWEST_IN_HEAD);
+    return takeFitting(
+      newest.filter((session) => !others.includes(session)),
+      others,
+    );
+  }
+
+  async function load() {
+    await head.read();
+    publish();
+  }
+
+  async function writeHead() {
+    await load();
+    // A session leaves only once a page has it, so a kill in between leaves two copies, never none.
+    const unpaged = head.held().filter((session) => !pages.holds(session));
+    const staying = [...new Set([...index.unfinished(), ...unpaged])];
+    await head.write([...staying, ...newestBeside(staying)].sort(newestFirst));
+  }
+
+  async function writePages() {
+    // Only with every page read is it known where else a session has a copy.
+    if (await pages.readSome()) return true;
+    publish();
+    if (plannedFor !== index.finished()) {
+      plannedFor = index.finished();
+      const inHead = new Set(newestBeside(index.unfinished()));
+      pages.plan(plannedFor.filter((session) => !isUnfinished(session) && !inHead.has(session)));
+    }
+    return pages.writeNext();
+  }
+
+  const writeAll = [writeHead, writePages, writeHead];
+
+  return {
+    get: index.get,
+    unfinished: index.unfinished,
+    load: () => writes.inTurn(load),
+
+    async loadPages() {
+      try {
+        for (let slice = 0; await writes.inTurn(pages.readSome); slice += 1) {
+          if (slice === 0) publish();
+          await clock.breathe();
+        }
+      } catch {
+        // The pages could not be listed. The student has been told, and a later write tries again.
+      }
+      state.setState({ sessions: index.finished(), complete: true });
+    },
+
+    save(sessions, onProgress) {
+      for (const session of sessions) index.change(session.id, session);
+      publish();
+      if (sessions.some(isFinished)) onChange();
+      let mostPages = 1;
+      return writes.write(sessions.every(isUnfinished) ? [writeHead] : writeAll, () => {
+        mostPages = Math.max(mostPages, pages.countUnwritten() + 1);
+        onProgress?.(1 - (pages.countUnwritten() + 1) / mostPages);
+      });
+    },
+
+    delete(id) {
+      index.change(id, null);
+      publish();
+      onChange({ deletedId: id });
+      return writes.write(writeAll);
+    },
+  };
+}

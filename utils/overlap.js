@@ -1,0 +1,34 @@
+import { toWallTime } from './session';
+
+/** When a session took place by the phone's clock. One that still runs lasts until `now`. */
+export const wallRange = (session, now) => ({
+  from: toWallTime(session, session.startedAt),
+  to: session.endedAt === null ? now : toWallTime(session, session.endedAt),
+});
+
+/**
+ * Gives a function that takes `{ from, to }` and finds one of `sessions` that shares time with it.
+ * Ranges that only touch share none. Each look-up is a binary search.
+ */
+export function createOverlapFinder(sessions, now) {
+  const ranges = sessions
+    .map((session) => ({ session, ...wallRange(session, now) }))
+    .filter(({ from, to }) => from < to)
+    .sort((a, b) => a.from - b.from);
+
+  // For each range, the one that ends last among it and all that start before it.
+  let last = ranges[0];
+  const lastToEnd = ranges.map((range) => (last = range.to > last.to ? range : last));
+
+  return ({ from, to }) => {
+    let low = 0;
+    let high = ranges.length;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (ranges[middle].from < to) low = middle + 1;
+      else high = middle;
+    }
+    const candidate = lastToEnd[low - 1];
+    return from < to && candidate?.to > from ? candidate.session : undefined;
+  };
+}

@@ -1,7 +1,7 @@
 const ROOMY = 64e9;
 
 const toBytes = (content) =>
-  typeof content === 'string' ? new TextEncoder().encode(content) : Uint8Array.from(content);
+  typeof content === 'string' ? new TextEncoder().encode(content) : new Uint8Array(content);
 
 /** A file's bytes, in a buffer that doubles so that appending costs the same however long it is. */
 function createContent(bytes = new Uint8Array(0)) {

@@ -3,12 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { NOTICES } from '../constants/notices';
 import { SPACE } from '../constants/theme';
-import { useAttempt } from '../context/attempt';
 import { useServices } from '../context/services';
 import { useViewport } from '../context/viewport';
 import { Banner } from './Banner';
-import { Button } from './Button';
-import { ErrorText } from './ErrorText';
+import { SafetyCopyOffer } from './SafetyCopyOffer';
 
 /** The app's notices, at the top of whichever screen is in front. */
 export function Notices() {
@@ -24,22 +22,6 @@ export function Notices() {
         </Banner>
       ))}
     </ScrollView>
-  );
-}
-
-function SafetyCopyOffer() {
-  const { safetyCopy } = useServices();
-  const { attempt, busy, error } = useAttempt();
-  return (
-    <>
-      <Button
-        small
-        label="Restore history"
-        disabled={busy}
-        onPress={() => attempt(safetyCopy.restore)}
-      />
-      <ErrorText message={error} />
-    </>
   );
 }
 

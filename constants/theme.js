@@ -106,4 +106,7 @@ PALETTES.dim = {
   gap: '#A8741F',
   gapText: '#A8741F',
   gapTint: '#0E0E0F',
+  dangerFill: '#2A0C0A',
+  cardShadow: '0 0 0 1px #1C1C1E',
+  floatShadow: '0 0 0 1px #1C1C1E',
 };

@@ -1,19 +1,23 @@
+import { SECOND } from '../../constants/limits';
 import { createBackOff } from './backOff';
 import { readSupplies } from './supplies';
 
 // These describe one mounted view. Nothing turns them off once it is gone.
 const VIEW_SIGNALS = ['camera_taken', 'camera_interrupted'];
 
-const RIVAL_SIGNALS = ['camera_taken', 'camera_busy'];
+// iOS tells only a mounted view that a taken camera is free again, so the view is kept this long.
+const LISTEN_FOR_RELEASE_MS = 30 * SECOND;
 
 /** What a running session knows of the phone: app state, signals, supplies and the camera's health. */
 export function createConditions(services) {
-  const backOff = createBackOff(services.clock);
+  const { clock } = services;
+  const backOff = createBackOff(clock);
   const signals = new Set();
   let appState = services.appState.current();
   let supplies = { lowStorage: false, lowBattery: false };
   let cameraFault = null;
   let isBackingOff = false;
+  let takenAt = null;
 
   const allowFilming = () =>
     appState === 'active' && !supplies.lowStorage && !supplies.lowBattery && !signals.has('heat');
@@ -38,8 +42,11 @@ export function createConditions(services) {
     hearSignal({ kind, on }) {
       if (on) signals.add(kind);
       else signals.delete(kind);
-      if (on && cameraFault && kind === 'camera_taken') cameraFault = 'taken';
-      if (!on && cameraFault === 'taken' && RIVAL_SIGNALS.includes(kind)) backOff.shorten();
+      if (kind === 'camera_taken' && on) {
+        takenAt = clock.monotonic();
+        cameraFault &&= 'taken';
+      }
+      if (kind === 'camera_busy' && !on && cameraFault === 'taken') backOff.shorten();
     },
 
     /** Catches up with what sends no event: storage, battery and the end of a back-off. */
@@ -52,9 +59,12 @@ export function createConditions(services) {
     },
 
     cameraFailed() {
-      cameraFault = signals.has('camera_taken') ? 'taken' : (cameraFault ?? 'failed');
+      const isTaken = signals.has('camera_taken');
+      if (isTaken && clock.monotonic() - takenAt < LISTEN_FOR_RELEASE_MS) return;
+      cameraFault = isTaken ? 'taken' : (cameraFault ?? 'failed');
       isBackingOff = true;
       backOff.begin();
+      if (isTaken) backOff.shorten();
     },
     cameraWorked: clearFault,
 

@@ -22,6 +22,8 @@ function corrects(gap, reason, at) {
   const age = at - gap.startedAt;
   if (age === 0) return true;
   if (gap.reason === 'background') return isLockOrCall(reason) && age <= LATE_SIGNAL_MS;
+  // That another app has the camera may show only at a retry.
+  if (gap.reason === 'camera_error' && reason === 'camera_in_use') return true;
   return isCameraFault(gap.reason) && isAway(reason) && age <= LEAVING_MS;
 }
 

@@ -47,12 +47,14 @@ export function createRecovery({ repository, timelapse, clock }) {
     if (current?.videoPath === session.videoPath) repository.save({ ...current, ...fields });
   }
 
-  // Continuing counts the time away, so it must not hold a later session: that would count twice.
-  const canContinue = (session) =>
-    toSessionTime(session, clock.now()) < deadlineOf(session) &&
-    session.endedAt < deadlineOf(session) &&
-    repository.state.getState().sessions[0]?.id === session.id &&
-    repository.unfinished().every(isFinished);
+  function canContinue(session) {
+    const now = clock.now();
+    const isInTime = Math.max(toSessionTime(session, now), session.endedAt) < deadlineOf(session);
+    // Continuing counts the time away, so a session begun since would be counted twice.
+    const isLater = ({ startedAt }) => session.startedAt < startedAt && startedAt <= now;
+    const { sessions } = repository.state.getState();
+    return isInTime && !sessions.some(isLater) && repository.unfinished().every(isFinished);
+  }
 
   return {
     async recoverAll(sessions) {

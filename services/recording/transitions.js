@@ -8,13 +8,14 @@
 import { MAX_SESSION_MS } from '../../constants/limits';
 import { newSession, studiedTime } from '../../utils/session';
 import { cleanSubject } from '../../utils/text';
+import { videoPathsOf } from '../storage/videoPaths';
 
 export const deadlineOf = (session) => session.startedAt + MAX_SESSION_MS;
 
 // The path is stored before the file exists, so that recovery knows where to look.
 const withClipPath = (session) =>
   session.videoEnabled && session.videoPath === null
-    ? { ...session, videoPath: `videos/${session.id}.mp4`, frameCount: 0 }
+    ? { ...session, videoPath: videoPathsOf(session).videoPath, frameCount: 0 }
     : session;
 
 export const started = ({ subject = '', ...choices }, at) =>

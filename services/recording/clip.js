@@ -49,12 +49,10 @@ export function createClip({ timelapse, repository }, queue, { session, anchors:
   }
 
   async function close() {
-    const wasOpen = isOpen;
-    isOpen = false;
     await anchors.seal();
-    return closeClip({ videoPath, ...size }, () =>
-      wasOpen ? timelapse.finalize() : timelapse.recover(videoPath),
-    );
+    const recover = () => timelapse.recover(videoPath);
+    const finalize = () => timelapse.finalize().catch(recover);
+    return closeClip({ ...session, ...size }, isOpen ? finalize : recover);
   }
 
   return {

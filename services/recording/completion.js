@@ -1,4 +1,5 @@
 import { clipSeconds } from '../../utils/estimate';
+import { videoPathsOf } from '../storage/videoPaths';
 import { learnFrameSize } from './sizeEstimate';
 import { completed } from './transitions';
 
@@ -12,22 +13,26 @@ const fieldsOf = (clip) => ({
   landscape: clip.width > clip.height,
 });
 
+const unfinishedFieldsOf = (session) => ({
+  frameCount: session.frameCount,
+  videoBytes: session.videoBytes,
+  videoDurationSec: clipSeconds(session.frameCount),
+  thumbnailPath: videoPathsOf(session).thumbnailPath,
+  clipUnfinished: true,
+});
+
 /**
  * Runs `finish`, the capture module's `finalize` or `recover`, and never rejects. Resolves to the
  * finished `clip`, if there is one, and the session `fields` that describe the outcome.
  */
-export async function closeClip({ videoPath, frameCount, videoBytes }, finish) {
+export async function closeClip(session, finish) {
   try {
-    const clip = videoPath === null ? null : await finish();
-    const fields = clip ? fieldsOf(clip) : { ...NO_CLIP, frameCount };
+    const clip = session.videoPath === null ? null : await finish();
+    const fields = clip ? fieldsOf(clip) : { ...NO_CLIP, frameCount: session.frameCount };
     return { clip, fields: { ...fields, clipUnfinished: false } };
   } catch {
-    // The disk is full or failing. The file plays as it is, and the next launch finishes it.
-    const videoDurationSec = clipSeconds(frameCount);
-    return {
-      clip: null,
-      fields: { frameCount, videoBytes, videoDurationSec, clipUnfinished: true },
-    };
+    // The disk is full or failing. The file is kept as it is, and the next launch finishes it.
+    return { clip: null, fields: unfinishedFieldsOf(session) };
   }
 }
 

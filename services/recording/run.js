@@ -91,6 +91,7 @@ export function createRun(services, stored, { publish, onDeadline }) {
   }
 
   return {
+    /** A session that was paused when it was killed goes on from here too. */
     begin() {
       const now = time.now();
       const saved = store(resumed(session, now));

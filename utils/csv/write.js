@@ -1,41 +1,38 @@
 import dayjs from 'dayjs';
 import Papa from 'papaparse';
 import { MINUTE } from '../../constants/limits';
-import { toWallTime } from '../session';
+import { toWallTime, wallSpan } from '../session';
+import { NEEDS_GUARD } from './guard';
 
 const LINE_END = '\r\n';
 
 // Without it, Excel reads accents in the computer's old code page.
 const BYTE_ORDER_MARK = '\ufeff';
 
-// A spreadsheet would run text that starts like a formula, so it gets an apostrophe in front.
-// Text that already looks guarded gets one more, which makes taking one off again exact.
-const NEEDS_GUARD = /^'*[=+\-@\t\r＝＋－＠]/;
-
-/** Text from an exported cell, as the student typed it. */
-export const unguard = (text) => (NEEDS_GUARD.test(text) ? text.replace(/^'/, '') : text);
-
-// The first columns are for people, in forms that a spreadsheet can sort and add up. The exact
-// ones are what an import reads: a spreadsheet takes them for text and saves them unchanged.
+// With its offset, a time means the same in any zone and in the hour that autumn repeats.
 const EXACT_TIME = 'YYYY-MM-DDTHH:mm:ss.SSSZ';
+
+const onClock = (session, time) => dayjs(toWallTime(session, time));
+
+// Numbers are whole, because spreadsheets disagree on the decimal mark.
 const COLUMNS = {
-  Date: ({ start }) => start.format('YYYY-MM-DD'),
-  Start: ({ start }) => start.format('HH:mm:ss'),
-  End: ({ end }) => end.format('HH:mm:ss'),
-  Minutes: ({ session }) => Math.round(session.studiedMs / MINUTE),
-  Subject: ({ session }) => session.subject,
-  Note: ({ session }) => session.note,
-  'Exact start': ({ start }) => start.format(EXACT_TIME),
-  'Exact end': ({ end }) => end.format(EXACT_TIME),
-  'Studied ms': ({ session }) => session.studiedMs,
+  Date: (session) => onClock(session, session.startedAt).format('YYYY-MM-DD'),
+  Subject: (session) => session.subject,
+  Minutes: (session) => Math.round(session.studiedMs / MINUTE),
+  Note: (session) => session.note,
+  Start: (session) => onClock(session, session.startedAt).format(EXACT_TIME),
+  End: (session) => onClock(session, session.endedAt).format(EXACT_TIME),
+  'Paused ms': (session) => Math.round(wallSpan(session) - session.studiedMs),
 };
 
-export const CSV_HEAD = BYTE_ORDER_MARK + Papa.unparse([Object.keys(COLUMNS)]) + LINE_END;
+export const EXPORT_HEADINGS = Object.keys(COLUMNS);
 
-/** One finished session as a line under `CSV_HEAD`. */
-export function csvLine(session) {
-  const start = dayjs(toWallTime(session, session.startedAt));
-  const end = dayjs(toWallTime(session, session.endedAt));
-  const cells = Object.values(COLUMNS).map((cell) => cell({ session, start, end }));
-  return Papa.unparse([cells], { escapeFormulae: NEEDS_GUARD }) + LINE_END;
+export const CSV_HEAD = BYTE_ORDER_MARK + Papa.unparse([EXPORT_HEADINGS]) + LINE_END;
+
+/** Finished sessions as lines to go under `CSV_HEAD`. */
+export function csvLines(sessions) {
+  const rows = sessions.map((session) => Object.values(COLUMNS).map((cell) => cell(session)));
+  // Some spreadsheets split at semicolons and tabs as well as at commas.
+  const quotes = (cell) => /[;\t]/.test(cell);
+  return Papa.unparse(rows, { quotes, newline: LINE_END, escapeFormulae: NEEDS_GUARD }) + LINE_END;
 }

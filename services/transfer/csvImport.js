@@ -1,0 +1,105 @@
+import { MAX_SESSIONS } from '../../constants/limits';
+import { readEntry } from '../../utils/csv/entry';
+import { createSieve, planImport, subjectsOf, toSession } from '../../utils/csv/plan';
+import { Doubt } from '../../utils/csv/questions';
+import { rowsOf } from '../../utils/csv/rows';
+import { findTable } from '../../utils/csv/table';
+import { createValueReader } from '../../utils/csv/values';
+import { formatCount } from '../../utils/format';
+import { Refusal } from '../../utils/refusal';
+import { SLICE_LENGTH, inSlices, stageOf } from '../../utils/slices';
+
+// Room for a full history with breaks and mistakes between its sessions.
+const MOST_ROWS = 3 * MAX_SESSIONS;
+
+const LIMIT = formatCount(MAX_SESSIONS, 'session');
+
+function checkRoom(held, added) {
+  if (added > 0 && held + added > MAX_SESSIONS) {
+    throw new Refusal(
+      `That file would take your history past ${LIMIT}. Remove some of its rows and try again.`,
+    );
+  }
+}
+
+/**
+ * Importing a CSV file, in three steps of which only the last stores anything.
+ *
+ * - `open(text)` splits it into rows, and gives a file for `preview`.
+ * - `preview(file, answers)` gives `{ question }` while something in the file can be read in several
+ *   ways, and then `{ entries, subjects, duplicates, skipped }`. `answers` are by question id.
+ * - `add(entries)` stores the entries that `planImport` kept, and gives whether all were saved.
+ */
+export function createCsvImport({ repository, clock }) {
+  async function open(text, onProgress) {
+    const table = findTable(text);
+    const { survey, valuesOf } = createValueReader(table);
+    const rows = [];
+    let passed = 0;
+    for (const row of rowsOf(table)) {
+      if (passed++ % SLICE_LENGTH === 0) {
+        onProgress?.(row.share);
+        await clock.breathe();
+      }
+      if (!row.fault && !row.cells.some(Boolean)) continue;
+      if (rows.push(row) > MOST_ROWS) {
+        throw new Refusal(
+          `That file has over ${formatCount(MOST_ROWS, 'row')}, and Deskreel holds up to ${LIMIT}.`,
+        );
+      }
+      survey(row);
+    }
+    if (rows.length === 0) throw new Refusal('That file has column names but no rows below them.');
+    return { table, rows, valuesOf };
+  }
+
+  async function siftRows({ table, rows, valuesOf }, answers, onProgress) {
+    const history = await repository.list();
+    const now = clock.now();
+    const { sift, sifted } = createSieve(history, now);
+    const unreadable = [];
+    await inSlices(rows, { clock, onProgress }, (slice) => {
+      for (const row of slice) {
+        try {
+          sift(readEntry(row, valuesOf(row, answers), table, now));
+        } catch (thrown) {
+          if (!(thrown instanceof Refusal)) throw thrown;
+          unreadable.push({ line: row.line, cause: thrown.message });
+        }
+      }
+    });
+
+    await clock.breathe();
+    const entries = sifted.fresh.sort((a, b) => a.from - b.from || a.to - b.to);
+    const found = {
+      entries,
+      subjects: subjectsOf(entries),
+      duplicates: sifted.duplicates,
+      skipped: unreadable.concat(sifted.clashes),
+    };
+    await clock.breathe();
+    checkRoom(history.length, planImport(found).entries.length);
+    return found;
+  }
+
+  const preview = (file, answers, onProgress) =>
+    siftRows(file, answers, onProgress).catch((thrown) => {
+      if (thrown instanceof Doubt) return { question: thrown.question };
+      throw thrown;
+    });
+
+  async function add(entries, onProgress) {
+    // The history may have changed since the preview.
+    const history = await repository.list();
+    const { sift, sifted } = createSieve(history, clock.now());
+    const toSave = [];
+    await inSlices(entries, { clock, onProgress: stageOf(onProgress, 0, 0.3) }, (slice) => {
+      slice.forEach(sift);
+      for (const entry of sifted.fresh.splice(0)) toSave.push({ session: toSession(entry) });
+    });
+    checkRoom(history.length, toSave.length);
+    return repository.saveMany(toSave, stageOf(onProgress, 0.3, 1));
+  }
+
+  return { open, preview, add };
+}

@@ -1,0 +1,54 @@
+import { MINUTE, SECOND } from '../../constants/limits';
+import { formatDate, formatDuration } from '../format';
+import { quote } from './cells';
+
+function spellDuration(ms) {
+  const seconds = ms > MINUTE ? Math.floor((ms % MINUTE) / SECOND) : 0;
+  return seconds > 0 ? `${formatDuration(ms)} ${seconds} s` : formatDuration(ms);
+}
+
+const KINDS = {
+  order: {
+    title: 'Does the day or the month come first?',
+    labels: { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' },
+    spell: formatDate,
+  },
+  unit: {
+    title: 'Minutes, hours or seconds?',
+    labels: { minutes: 'Minutes', hours: 'Hours', seconds: 'Seconds' },
+    spell: spellDuration,
+  },
+  clock: {
+    title: 'Hours or minutes before the colon?',
+    labels: { hours: 'Hours and minutes', minutes: 'Minutes and seconds' },
+    spell: spellDuration,
+  },
+  mark: {
+    title: 'Decimals or thousands?',
+    labels: { decimal: 'Decimals', thousands: 'Thousands' },
+    spell: (number) => (Number.isInteger(number) ? String(number) : `About ${number.toFixed(1)}`),
+  },
+  parts: {
+    title: 'Do the hours and the minutes add up?',
+    labels: { added: 'Add them up', minutes: 'Use the minutes alone' },
+    spell: spellDuration,
+  },
+};
+
+/** Thrown at a cell that can be read in several ways. Reading stops until the student has chosen. */
+export class Doubt extends Error {
+  constructor({ id, kind, readings, line, column, cell }) {
+    const { title, labels, spell } = KINDS[kind];
+    super(title);
+    this.question = {
+      id,
+      title,
+      evidence: `Line ${line} has ${quote(cell)} under ${quote(column.title)}.`,
+      options: Object.entries(readings).map(([answer, reading]) => ({
+        answer,
+        label: labels[answer],
+        example: spell(reading),
+      })),
+    };
+  }
+}

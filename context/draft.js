@@ -8,10 +8,11 @@ import { useServices } from './services';
 export function useDraft(session, field) {
   const { library, clock, appState } = useServices();
   const { id } = session;
-  const draft = useMemo(
-    () => createDraft({ clock, appState, save: (text) => library.describe(id, { [field]: text }) }),
-    [clock, appState, library, id, field],
-  );
+  const draft = useMemo(() => {
+    // Only a session that has been deleted refuses, and its text may go with it.
+    const save = (text) => library.describe(id, { [field]: text }).catch(() => {});
+    return createDraft({ clock, appState, save });
+  }, [clock, appState, library, id, field]);
   useFocusEffect(useCallback(() => draft.guard(), [draft]));
   const text = useStore(draft.state, (s) => s.text);
   return { value: text ?? session[field], onChangeText: draft.type, onBlur: draft.finish };

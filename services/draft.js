@@ -10,17 +10,20 @@ const LULL_MS = 700;
 export function createDraft({ clock, appState, save }) {
   const state = createStore(() => ({ text: null }));
   let cancelLull = null;
+  let saving = null;
 
   function flush() {
     if (!cancelLull) return;
     cancelLull();
     cancelLull = null;
-    save(state.getState().text);
+    saving = save(state.getState().text);
   }
 
-  function finish() {
+  async function finish() {
+    const typed = state.getState();
     flush();
-    state.setState({ text: null });
+    await saving;
+    if (state.getState() === typed) state.setState({ text: null });
   }
 
   return {

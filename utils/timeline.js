@@ -37,11 +37,12 @@ function cutAtGaps(session, gaps) {
 /** For a session that has lost its anchors, as a restored one has: a steady rhythm between gaps. */
 function estimateAnchors(session, stretches) {
   const intervalMs = intervalOf(session);
-  let anchors = withFrame([], 0, session.startedAt, intervalMs);
+  const steadyFrom = (frame, time) => withFrame([], frame, time, intervalMs);
+  const anchors = steadyFrom(0, session.startedAt);
   let filmedMs = 0;
   for (const stretch of stretches.filter(({ kind }) => kind === 'filmed')) {
     const frame = Math.round(filmedMs / intervalMs);
-    if (frame < session.frameCount) anchors = withFrame(anchors, frame, stretch.from, intervalMs);
+    if (frame < session.frameCount) anchors.push(...steadyFrom(frame, stretch.from));
     filmedMs += lengthOf(stretch);
   }
   return anchors;

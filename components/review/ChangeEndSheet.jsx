@@ -10,7 +10,7 @@ import { ErrorText } from '../ErrorText';
 import { MomentField } from '../MomentField';
 import { Sheet } from '../Sheet';
 
-export function ChangeEndSheet({ session, onClose }) {
+export function ChangeEndSheet({ session, title = 'Change the end', onClose, onSaved = onClose }) {
   const { library, locale } = useServices();
   const { attempt, busy, error, clearError } = useAttempt();
   const [initial] = useState(toWallTime(session, session.endedAt));
@@ -24,11 +24,11 @@ export function ChangeEndSheet({ session, onClose }) {
   async function save() {
     // The form has no seconds. Its own minute is no correction, and must not shave them off.
     const unchanged = dayjs(end).isSame(initial, 'minute');
-    if (unchanged || (await attempt(() => library.changeEnd(session.id, end)))) onClose();
+    if (unchanged || (await attempt(() => library.changeEnd(session.id, end)))) onSaved();
   }
 
   return (
-    <Sheet title="Change the end" onClose={onClose}>
+    <Sheet title={title} onClose={onClose}>
       <AppText color="quiet">
         This session started on {startWords(session, locale.uses24HourClock())}. With a new end it
         is marked as edited.

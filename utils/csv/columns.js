@@ -63,7 +63,9 @@ export function readHeadings(titles) {
   );
 
   const columns = {};
-  let free = headings;
+  // Of "Hours" and "Minutes", the minutes are the duration and the hours may add to it.
+  const inMinutes = ({ unit }) => unit === MINUTE;
+  let free = [...headings.filter(inMinutes), ...headings.filter((own) => !inMinutes(own))];
   function take(role, heading) {
     if (heading) columns[role] = { ...heading, unit: heading.unit ?? format.unit };
     free = free.filter((other) => other !== heading);

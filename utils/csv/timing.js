@@ -5,7 +5,9 @@ import { repeatOf, timeOn } from './times';
 
 /** The start and the end that a row states, as epoch ms. Either can be null, but not both. */
 function readEnds(values) {
-  const [date, start, endDate, end] = ['date', 'start', 'endDate', 'end'].map(values.dateTime);
+  const [start, end] = ['start', 'end'].map(values.dateTime);
+  const date = start.day ? {} : values.dateTime('date');
+  const endDate = end.day ? {} : values.dateTime('endDate');
   const startTime = start.time ?? date.time;
   const endTime = end.time ?? endDate.time;
   const startDay = start.day ?? date.day;

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import Papa from 'papaparse';
 import { MINUTE } from '../../constants/limits';
 import { toWallTime, wallSpan } from '../session';
-import { NEEDS_GUARD } from './guard';
+import { guard } from './guard';
 
 const LINE_END = '\r\n';
 
@@ -17,9 +17,9 @@ const onClock = (session, time) => dayjs(toWallTime(session, time));
 // Numbers are whole, because spreadsheets disagree on the decimal mark.
 const COLUMNS = {
   Date: (session) => onClock(session, session.startedAt).format('YYYY-MM-DD'),
-  Subject: (session) => session.subject,
+  Subject: (session) => guard(session.subject),
   Minutes: (session) => Math.round(session.studiedMs / MINUTE),
-  Note: (session) => session.note,
+  Note: (session) => guard(session.note),
   Start: (session) => onClock(session, session.startedAt).format(EXACT_TIME),
   End: (session) => onClock(session, session.endedAt).format(EXACT_TIME),
   'Paused ms': (session) => Math.round(wallSpan(session) - session.studiedMs),
@@ -34,5 +34,5 @@ export function csvLines(sessions) {
   const rows = sessions.map((session) => Object.values(COLUMNS).map((cell) => cell(session)));
   // Some spreadsheets split at semicolons and tabs as well as at commas.
   const quotes = (cell) => /[;\t]/.test(cell);
-  return Papa.unparse(rows, { quotes, newline: LINE_END, escapeFormulae: NEEDS_GUARD }) + LINE_END;
+  return Papa.unparse(rows, { quotes, newline: LINE_END }) + LINE_END;
 }

@@ -1,0 +1,82 @@
+import { MINUTE } from '../../../constants/limits';
+import { local, read } from './rig';
+
+const only = async (text) => {
+  const { entries, skipped } = await read(text);
+  expect(skipped).toEqual([]);
+  return entries[0];
+};
+
+test.each([
+  ...['2026-11-13', '2026/11/13', '20261113', '2026. 11. 13.', '2026年11月13日', '46339'],
+  ...['13.11.2026', '13/11/2026', '11/13/2026', '13-11-2026', '１３/１１/２０２６'],
+  ...['13 Nov 2026', '13-NOV-26', 'November 13, 2026', 'Friday 13th of November 2026'],
+])('reads the date %s', async (date) => {
+  const inOwnColumn = await only(`Date;Start;Minutes\n${date};14:00;30`);
+  expect(inOwnColumn.from).toBe(local('2026-11-13 14:00'));
+});
+
+test.each([
+  ['14:05', '14:05'],
+  ['9:05:07', '09:05:07'],
+  ['09:05:07.250', '09:05:07.250'],
+  ['2:05\u202fPM', '14:05'],
+  ['2 p.m.', '14:00'],
+  ['12:30am', '00:30'],
+  ['12:30 PM', '12:30'],
+  ['14.30', '14:30'],
+  ['14h30', '14:30'],
+])('reads the time %s, alone or after a date', async (time, meant) => {
+  const from = local(`2026-11-13 ${meant}`);
+  expect(await only(`Date;Start;Minutes\n2026-11-13;${time};30`)).toMatchObject({ from });
+  expect(await only(`Start;Minutes\nNov 13, 2026, ${time};30`)).toMatchObject({ from });
+});
+
+test.each(['T14:00Z', ' 14:00 UTC', 'T19:30:00+05:30', 'T09:00:00-0500', ' 15:00 GMT+1'])(
+  'reads the zone of %s',
+  async (time) => {
+    const { from } = await only(`Start;Minutes\n2026-11-13${time};30`);
+    expect(from).toBe(Date.UTC(2026, 10, 13, 14));
+  },
+);
+
+test.each([
+  ['Minutes', '90'],
+  ['Minutes', '9.0E+01'],
+  ['Hours', '1,5'],
+  ['Hours', '1:30'],
+  ['Duration (hh:mm)', '01:30'],
+  ['duration_seconds', '5400'],
+  ['timeSpentMins', '90'],
+  ['Hours studied', '1.5'],
+  ['Time (min)', '90'],
+  ['Minutes', '1.5 h'],
+  ['Duration', '1:30:00'],
+  ['Duration', '1h30'],
+  ['Duration', '1 hour and 30 mins'],
+  ['Duration', 'PT1H30M'],
+])('reads %s of %s as an hour and a half', async (heading, cell) => {
+  const { studiedMs } = await only(`Start;${heading}\n2026-11-13 14:00;${cell}`);
+  expect(studiedMs).toBe(90 * MINUTE);
+});
+
+test.each([
+  ['Date,From,To', '2026-11-13,23:00,0:30', 90],
+  ['Date,Time,Mins', '2026-11-13,23:00,90', 90],
+  ['Date,Minutes', '2026-11-13 23:00,90', 90],
+  ['Finished at,Minutes', '2026-11-14 00:30,90', 90],
+  ['Day,Start,End', 'Friday,2026-11-13 23:00,2026-11-14 00:30', 90],
+  ['Start date,Start time,End date,End time', '2026-11-13,23:00,2026-11-14,00:30', 90],
+  ['Date,Start,Hours,Minutes', '2026-11-13,23:00,1.5,90', 90],
+  ['Date,Start,End,Duration', '2026-11-13,23:00,0:30,1.5', 90],
+  ['Date,Start,End,Duration', '2026-11-13,23:00,0:30,1:30', 90],
+  ['Date,Start,End,Minutes', '2026-11-13,23:00,0:30,70', 70],
+  ['Date,Start,End,Break (min)', '2026-11-13,23:00,0:30,15', 75],
+  ['Date,Start,End,Breaks', '2026-11-13,23:00,0:30,2', 90],
+])('finds the session under %s in %s', async (headings, cells, minutes) => {
+  expect(await only(`${headings}\n${cells}`)).toMatchObject({
+    from: local('2026-11-13 23:00'),
+    to: local('2026-11-14 00:30'),
+    studiedMs: minutes * MINUTE,
+  });
+});

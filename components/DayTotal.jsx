@@ -1,20 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/theme';
 import { useGoal } from '../context/progress';
+import { useViewport } from '../context/viewport';
 import { formatDuration } from '../utils/format';
 import { meetsGoal } from '../utils/totals';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
 
-/** One day's time against the daily goal, if there is one. `aside` sits at the right. */
+/** One day's time against the daily goal, if there is one. `aside` goes beside it. */
 export function DayTotal({ label, ms, aside, testID }) {
   const goalMs = useGoal();
+  const { cramped } = useViewport();
   const met = meetsGoal(ms, goalMs);
   return (
     <View style={styles.total}>
-      <View style={styles.top}>
+      <View style={[styles.total, !cramped && styles.sideBySide]}>
         <View accessible style={styles.words}>
-          <AppText variant="overline" color="quiet">
+          <AppText variant="overline" color="quiet" numberOfLines={1}>
             {label}
           </AppText>
           <View style={styles.figures}>
@@ -37,7 +39,7 @@ export function DayTotal({ label, ms, aside, testID }) {
 
 const styles = StyleSheet.create({
   total: { gap: SPACE.sm },
-  top: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.sm },
+  sideBySide: { flexDirection: 'row', justifyContent: 'space-between' },
   words: { flexShrink: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
 });

@@ -2,7 +2,7 @@ import { createContext, useContext, useMemo, useState } from 'react';
 import { historyRange } from '../utils/dayParts';
 import { dayName } from '../utils/dayWords';
 import { oneDay } from '../utils/periods';
-import { subjectKey } from '../utils/subjects';
+import { subjectKey, subjectLabel } from '../utils/subjects';
 import { totalOf } from '../utils/totals';
 import { useCalendar } from './calendar';
 import { useSessions } from './history';
@@ -36,6 +36,7 @@ export function HistoryFilterProvider({ children }) {
       history,
       subject,
       setSubject,
+      captioned: (words) => (subject === null ? words : `${words} · ${subjectLabel(subject)}`),
       sessions,
       day,
       setDay,
@@ -53,6 +54,7 @@ export function HistoryFilterProvider({ children }) {
  * What History and Progress are narrowed to.
  *
  * - `subject` is null for all and '' for "No subject". `sessions` are those that it leaves.
+ *   `captioned(words)` adds its name to a total's caption, so that no one takes it for the whole.
  * - `day` is null for all. `daySessions` are those of `sessions` with time on it, and `dayMs` is
  *   that time, or today's when no day is chosen.
  * - `history` is the range of days that all sessions cover, whatever the filter.

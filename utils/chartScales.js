@@ -1,7 +1,7 @@
 import { HOUR, MINUTE } from '../constants/limits';
 import { WEEK_DAYS, weekOf } from './periods';
 
-export const DEEPEST_SHADE = 4;
+const DEEPEST_SHADE = 4;
 
 const AXIS_STEPS = [
   ...[1, 2, 5, 10, 15, 20, 30].map((minutes) => minutes * MINUTE),

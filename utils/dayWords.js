@@ -23,6 +23,9 @@ export const weekName = ({ first, last }, today) =>
 
 export const monthName = ({ first }) => spellDay(first, 'MMMM YYYY');
 
-/** "Aug – Jan 2027" */
-export const monthsName = ({ first, last }) =>
-  `${spellDay(first, 'MMM')} – ${spellDay(last, 'MMM YYYY')}`;
+/** "Aug – Jan" up to today. Other ranges get years: "Mar – Aug 2026", "Oct ’25 – Mar ’26". */
+export function monthsName({ first, last }, today) {
+  if (last === today) return `${spellDay(first, 'MMM')} – ${spellDay(last, 'MMM')}`;
+  if (sameYear(first, last)) return `${spellDay(first, 'MMM')} – ${spellDay(last, 'MMM YYYY')}`;
+  return `${spellDay(first, 'MMM ’YY')} – ${spellDay(last, 'MMM ’YY')}`;
+}

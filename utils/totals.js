@@ -36,11 +36,12 @@ export function totalsBySubject(parts) {
 export const meetsGoal = (ms, goalMs) => goalMs > 0 && ms >= goalMs;
 
 /** The average leaves out the period's days before the `history` began and those still to come. */
-export function periodFigures(parts, { period, history, goalMs }) {
-  const days = [...totalsByDay(parts).values()];
+export function periodFigures(parts, { period, history, today, goalMs }) {
+  const byDay = totalsByDay(parts);
+  const days = [...byDay.values()];
   const daysSoFar = dayCount({
     first: Math.max(period.first, history.first),
-    last: Math.min(period.last, history.last),
+    last: Math.min(period.last, Math.max(today, ...byDay.keys())),
   });
   return {
     averageMs: totalOf(parts) / Math.max(1, daysSoFar),

@@ -8,9 +8,8 @@ import { useSettings } from '../../context/settings';
 import { timeOn } from '../../utils/days';
 import { formatDuration, formatTime } from '../../utils/format';
 
-// A restored backup can hold other values than these, and the steppers lead back from them.
-const GOAL_STEP_MIN = 15;
-const MOST_GOAL_MIN = 12 * 60;
+/** Quarter hours up to the first hour, then half hours up to twelve. */
+const GOALS_MIN = [0, 15, 30, 45, ...Array.from({ length: 23 }, (_, index) => 60 + index * 30)];
 const LATEST_DAY_END_HOUR = 6;
 
 const WEEK_STARTS = [
@@ -34,11 +33,10 @@ export function GoalGroup() {
         <Stepper
           name="daily goal"
           text={dailyGoalMin === 0 ? 'Off' : formatDuration(dailyGoalMin * MINUTE)}
-          value={Math.ceil(dailyGoalMin / GOAL_STEP_MIN) * GOAL_STEP_MIN}
+          value={GOALS_MIN.filter((goal) => goal < dailyGoalMin).length}
           least={0}
-          most={Math.max(MOST_GOAL_MIN, dailyGoalMin)}
-          step={GOAL_STEP_MIN}
-          onChange={(value) => saveSettings({ dailyGoalMin: value })}
+          most={GOALS_MIN.length - 1}
+          onChange={(index) => saveSettings({ dailyGoalMin: GOALS_MIN[index] })}
         />
       </Row>
       <Row icon="calendar-outline" label="Week starts">
@@ -49,12 +47,13 @@ export function GoalGroup() {
           onChange={(value) => saveSettings({ weekStart: value })}
         />
       </Row>
-      <Row icon="moon-outline" label="Day ends at">
+      <Row icon="bed-outline" label="Day ends at">
         <Stepper
-          name="day’s last hour"
+          name="end of day"
           text={dayEnd}
           value={dayEndHour}
           least={0}
+          // A restored backup can hold a later hour, from which there must be a way back.
           most={Math.max(LATEST_DAY_END_HOUR, dayEndHour)}
           onChange={(value) => saveSettings({ dayEndHour: value })}
         />

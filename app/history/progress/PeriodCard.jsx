@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { SPACE } from '../../../constants/theme';
 import { useHistoryFilter } from '../../../context/historyFilter';
 import { useGoal } from '../../../context/progress';
+import { useViewport } from '../../../context/viewport';
 import { isWithin } from '../../../utils/days';
 import { shortDayName } from '../../../utils/dayWords';
 import { formatDuration } from '../../../utils/format';
@@ -15,13 +16,17 @@ import { BarChart } from './BarChart';
 import { Pager } from './Pager';
 import { RANGES } from './ranges';
 
+const LEAST_TOTAL_WIDTH = 130;
+
 /** A period's total and bars. Tapping a bar shows its time, and a button that calls `onOpen`. */
 export function PeriodCard({ unit, period, parts, onTurn, onOpen }) {
-  const { calendar, history } = useHistoryFilter();
-  const goalMs = useGoal();
+  const { calendar, history, captioned } = useHistoryFilter();
+  const dailyGoalMs = useGoal();
+  const { fontScale } = useViewport();
   const [chosenName, setChosenName] = useState(null);
   const { periodName, daily, barOf, barName, axisLabel } = RANGES[unit];
   const { today } = calendar;
+  const goalMs = daily ? dailyGoalMs : 0;
 
   const title = periodName(period, today);
   const bars = totalsByPeriod(parts, periodsIn(period, barOf)).map((bar) => ({
@@ -48,14 +53,23 @@ export function PeriodCard({ unit, period, parts, onTurn, onOpen }) {
         style={styles.pager}
       />
       <View style={styles.readout}>
-        <View accessible aria-live="polite" style={styles.words}>
-          <AppText variant="overline" color="quiet">
-            {caption()}
+        <View
+          accessible
+          aria-live="polite"
+          style={[styles.words, { flexBasis: LEAST_TOTAL_WIDTH * fontScale }]}
+        >
+          <AppText variant="overline" color="quiet" numberOfLines={1}>
+            {captioned(caption())}
           </AppText>
           <AppText variant="title" tabular testID="period-total">
             {formatDuration(chosen ? chosen.ms : totalOf(bars))}
           </AppText>
         </View>
+        {!chosen && goalMs > 0 && (
+          <AppText variant="detail" weight="medium" color="goalText">
+            Goal {formatDuration(goalMs)}
+          </AppText>
+        )}
         {chosen && (
           <Button
             small
@@ -68,7 +82,7 @@ export function PeriodCard({ unit, period, parts, onTurn, onOpen }) {
       <BarChart
         title={title}
         bars={bars}
-        goalMs={daily ? goalMs : 0}
+        goalMs={goalMs}
         chosen={chosen}
         onChoose={(bar) => setChosenName(bar === chosen ? null : bar?.name)}
       />
@@ -83,8 +97,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     gap: SPACE.xs,
   },
-  words: { flexShrink: 1 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

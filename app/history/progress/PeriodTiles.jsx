@@ -7,9 +7,9 @@ import { formatCount, formatDuration, formatNumber } from '../../../utils/format
 import { periodFigures } from '../../../utils/totals';
 
 export function PeriodTiles({ period, parts }) {
-  const { history } = useHistoryFilter();
+  const { history, calendar } = useHistoryFilter();
   const goalMs = useGoal();
-  const figures = periodFigures(parts, { period, history, goalMs });
+  const figures = periodFigures(parts, { period, history, today: calendar.today, goalMs });
   const { averageMs, bestDayMs, sessionCount, studiedDays, goalDays } = figures;
   return (
     <View style={styles.rows} testID="period-figures">

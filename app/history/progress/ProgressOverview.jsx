@@ -9,6 +9,7 @@ import { SPACE } from '../../../constants/theme';
 import { useHistoryFilter } from '../../../context/historyFilter';
 import { useDayParts } from '../../../context/progress';
 import { useSettings } from '../../../context/settings';
+import { useViewport } from '../../../context/viewport';
 import { gridPage } from '../../../utils/chartScales';
 import { monthsName, shortDayName } from '../../../utils/dayWords';
 import { clamp } from '../../../utils/numbers';
@@ -21,8 +22,9 @@ import { Streak } from './Streak';
 /** The card at the top of History. It is memoised because each letter of a search renders that. */
 export const ProgressOverview = memo(function ProgressOverview() {
   const navigation = useNavigation();
-  const { sessions, calendar, history, day, setDay, dayMs } = useHistoryFilter();
+  const { sessions, calendar, history, day, setDay, dayMs, captioned } = useHistoryFilter();
   const [{ weekStart }] = useSettings();
+  const { cramped } = useViewport();
   const width = useChartWidth();
   const [picking, setPicking] = useState(false);
   const { today } = calendar;
@@ -38,7 +40,7 @@ export const ProgressOverview = memo(function ProgressOverview() {
   return (
     <Card style={styles.card} testID="progress-overview">
       <DayTotal
-        label={shown === today ? 'Today' : shortDayName(shown, today)}
+        label={captioned(shown === today ? 'Today' : shortDayName(shown, today))}
         ms={dayMs}
         aside={<Streak />}
         testID="day-total"
@@ -60,7 +62,7 @@ export const ProgressOverview = memo(function ProgressOverview() {
             range={page}
             history={history}
             onTurn={(to) => setTurn({ from: shown, to })}
-            style={styles.pager}
+            style={cramped ? styles.pagerAlone : styles.pager}
           />
           <View style={styles.links}>
             <IconButton
@@ -92,6 +94,8 @@ export const ProgressOverview = memo(function ProgressOverview() {
 const styles = StyleSheet.create({
   card: { paddingBottom: 0 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.md },
-  pager: { flexShrink: 1 },
-  links: { flexDirection: 'row', flexGrow: 1, justifyContent: 'flex-end' },
+  // Its width does not follow its title, so the arrows stay under the thumb.
+  pager: { flex: 1, maxWidth: 280 },
+  pagerAlone: { width: '100%' },
+  links: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
 });

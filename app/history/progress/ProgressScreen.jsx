@@ -29,19 +29,15 @@ export function ProgressScreen({ navigation }) {
   const current = isWithin(calendar.today, period);
   const parts = useDayParts(sessions, period, calendar);
 
-  function turnTo(day) {
-    const backAtToday = isWithin(calendar.today, periodOf(day, weekStart));
+  function show(nextUnit, day) {
+    const backAtToday = isWithin(calendar.today, RANGES[nextUnit].periodOf(day, weekStart));
+    setUnit(nextUnit);
     setAnchor(backAtToday ? null : clamp(day, history.first, history.last));
   }
 
   function showDay(day) {
     setDay(day);
     navigation.goBack();
-  }
-
-  function showMonth(day) {
-    setUnit('month');
-    setAnchor(day);
   }
 
   return (
@@ -53,8 +49,8 @@ export function ProgressScreen({ navigation }) {
         unit={unit}
         period={period}
         parts={parts}
-        onTurn={turnTo}
-        onOpen={daily ? showDay : showMonth}
+        onTurn={(day) => show(unit, day)}
+        onOpen={daily ? showDay : (day) => show('month', day)}
       />
       {parts.length > 0 ? (
         <>

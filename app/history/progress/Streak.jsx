@@ -4,13 +4,15 @@ import { Icon } from '../../../components/Icon';
 import { SPACE } from '../../../constants/theme';
 import { useHistoryFilter } from '../../../context/historyFilter';
 import { useStreak } from '../../../context/progress';
+import { useViewport } from '../../../context/viewport';
 import { formatCount } from '../../../utils/format';
 
 export function Streak() {
   const { sessions, calendar } = useHistoryFilter();
   const days = useStreak(sessions, calendar);
+  const { cramped } = useViewport();
   return (
-    <View accessible style={styles.streak}>
+    <View accessible style={!cramped && styles.atRight}>
       <AppText variant="overline" color="quiet">
         Streak
       </AppText>
@@ -25,6 +27,6 @@ export function Streak() {
 }
 
 const styles = StyleSheet.create({
-  streak: { alignItems: 'flex-end' },
+  atRight: { alignItems: 'flex-end' },
   figure: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
 });

@@ -10,6 +10,9 @@ const LEAVING_MS = 2 * SECOND;
 // From unlocking or hanging up until the app is back in front.
 const RETURNING_MS = 5 * SECOND;
 
+// A suspended iPhone app may hear of a lock or a call only as it wakes.
+const WAKING_MS = SECOND;
+
 // The camera permission dialog may still be closing when a first session starts.
 const DIALOG_CLOSING_MS = SECOND;
 
@@ -25,6 +28,13 @@ function corrects(gap, reason, at) {
   // That another app has the camera may show only at a retry.
   if (gap.reason === 'camera_error' && reason === 'camera_in_use') return true;
   return isCameraFault(gap.reason) && isAway(reason) && age <= LEAVING_MS;
+}
+
+/** Whether a gap that ends `at` is only the last moment of the absence before it. */
+function isTailOf(before, gap, at) {
+  const longestMs = gap.reason === 'background' ? RETURNING_MS : WAKING_MS;
+  const follows = before?.endedAt === gap.startedAt;
+  return follows && isAway(before.reason) && isAway(gap.reason) && at - gap.startedAt <= longestMs;
 }
 
 /** One session's gaps: in order, never overlapping, only the last open, and stored at once. */
@@ -56,18 +66,12 @@ export function createGapLog(repository, session, storedGaps) {
 
   function close(gap, at) {
     const before = gaps[gaps.length - 2];
-    const awayMs = gap.reason === 'background' ? at - gap.startedAt : Infinity;
-    if (
-      awayMs <= RETURNING_MS &&
-      before?.endedAt === gap.startedAt &&
-      isLockOrCall(before.reason)
-    ) {
+    if (isTailOf(before, gap, at)) {
+      const reason = isLockOrCall(before.reason) ? before.reason : gap.reason;
       dropLast();
-      put({ ...before, endedAt: at });
-    } else if (
-      awayMs < DIALOG_CLOSING_MS &&
-      gap.startedAt - session.startedAt < DIALOG_CLOSING_MS
-    ) {
+      put({ ...before, reason });
+      close(last(), at);
+    } else if (gap.reason === 'background' && at - session.startedAt < DIALOG_CLOSING_MS) {
       dropLast();
     } else {
       endGap(gap, at);

@@ -28,6 +28,11 @@ const SEQUENCES = {
   ],
   'a call': ['5 +call 5 inactive background 58 -call 2 active', 'call 10 70'],
   'a call heard late': ['10 background 1 +call 59 -call active', 'call 10 70'],
+  'a lock heard only on waking': [
+    '10 background 59 +lock 0.1 -lock 0.9 active',
+    'screen_locked 10 70',
+  ],
+  'a call heard only on waking': ['10 background 59.5 +call 0.5 active', 'call 10 70'],
   'a call that never takes the screen': ['10 +call 60 -call', ''],
   'a call while locked': [
     '10 background +lock 60 +call 30 -call 60 -lock active',

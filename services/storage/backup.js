@@ -1,29 +1,11 @@
-import { MAX_SESSIONS, MB } from '../../constants/limits';
-import { formatBytes, formatNumber } from '../../utils/format';
+import { MAX_SESSIONS } from '../../constants/limits';
+import { textOf } from '../../utils/fileText';
+import { formatNumber } from '../../utils/format';
 import { sumOf } from '../../utils/numbers';
 import { createOverlapFinder, wallRange } from '../../utils/overlap';
 import { Refusal } from '../../utils/refusal';
-import { inSlices } from '../../utils/slices';
+import { inSlices, stageOf } from '../../utils/slices';
 import { SIGNATURE, decodeBackup, encodeBackup, encodeEntry, parseEntries } from './backupFile';
-
-const MAX_FILE_BYTES = 20 * MB;
-
-// Long notes and many gaps can take a real backup past that. This is 12 KB for each of 20,000
-// sessions, and about the longest text that a phone's JavaScript engine could have written.
-const MAX_OWN_FILE_BYTES = 250 * MB;
-
-const decodeText = (bytes) => new TextDecoder().decode(bytes);
-
-async function readPicked(file) {
-  const tooLarge = new Refusal(
-    `That file is ${formatBytes(file.size)}. Deskreel reads files of up to ${formatBytes(MAX_FILE_BYTES)}.`,
-  );
-  if (file.size > MAX_OWN_FILE_BYTES) throw tooLarge;
-  const bytes = await file.bytes();
-  const isOurOwn = decodeText(bytes.subarray(0, SIGNATURE.length)) === SIGNATURE;
-  if (bytes.length > MAX_FILE_BYTES && !isOurOwn) throw tooLarge;
-  return decodeText(bytes);
-}
 
 /**
  * One JSON file of the finished sessions, their gaps and anchors, and the settings. Restoring only
@@ -54,7 +36,8 @@ export function createBackup({ repository, clock }) {
     const findOverlap = createOverlapFinder(others, clock.now());
     for (const { session } of known) entries.delete(session.id);
     await clock.breathe();
-    const toAdd = [...entries.values()].filter(({ session }) => !findOverlap(wallRange(session)));
+    const absent = [...entries.values()];
+    const toAdd = absent.filter(({ session }) => !findOverlap(wallRange(session)));
 
     const isOurOwn = text.startsWith(SIGNATURE) && skipped === 0;
     if (!isOurOwn && toAdd.length > 0 && onPhone.length + toAdd.length > MAX_SESSIONS) {
@@ -67,11 +50,13 @@ export function createBackup({ repository, clock }) {
       sessions,
       studiedMs: sumOf(sessions, ({ studiedMs }) => studiedMs),
       duplicates: known.length + repeats,
-      overlapping: entries.size - toAdd.length,
+      overlapping: absent.length - toAdd.length,
       skipped,
-      entries: toAdd,
-      known,
       settings,
+      // Entries: those to add, all that the phone lacks (overlapping ones too), and those it has.
+      entries: toAdd,
+      absent,
+      known,
     };
   }
 
@@ -89,16 +74,17 @@ export function createBackup({ repository, clock }) {
     },
 
     preview,
-    /** The same for a picked file, `{ size, bytes() }`. */
-    previewFile: async (file, onProgress) => preview(await readPicked(file), onProgress),
+    /** The same for a file from the picker. */
+    previewFile: async (file, onProgress) => preview(await textOf(file, SIGNATURE), onProgress),
 
     /** Resolves to whether everything reached the store. Running it again completes it. */
     async restore({ entries, known, settings }, onProgress) {
       await repository.restoreSettings(settings);
-      await repository.restoreLists(known);
+      const knownShare = known.length / (known.length + entries.length || 1);
+      await repository.completeLists(known, stageOf(onProgress, 0, knownShare));
       const onPhone = new Set((await repository.list()).map(({ id }) => id));
       const toAdd = entries.filter(({ session }) => !onPhone.has(session.id));
-      return repository.saveMany(toAdd, onProgress);
+      return repository.saveMany(toAdd, stageOf(onProgress, knownShare, 1));
     },
   };
 }

@@ -5,7 +5,7 @@ import { createOverlapFinder, wallRange } from '../../utils/overlap';
 import { Refusal } from '../../utils/refusal';
 import { isFinished, studiedTime } from '../../utils/session';
 import { subjectLabel } from '../../utils/subjects';
-import { trimGaps } from './trimGaps';
+import { trimGaps } from './gapLists';
 
 /** Refuses a start and an end, by the phone's clock, that no session can have had. */
 export function refuseImpossible({ from, to }, now) {

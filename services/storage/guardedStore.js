@@ -50,16 +50,13 @@ export function createGuardedStore({ store, notices, clock }) {
   const toSetAside = new Map();
   const troubledKeys = new Set();
 
-  /** A key whose read failed is left out. */
+  /** For each key its text, null if there is none, or undefined if the read failed. */
   async function readTexts(keys) {
     try {
-      return new Map(await store.multiGet(keys));
+      return (await store.multiGet(keys)).map(([, text]) => text ?? null);
     } catch {
-      const texts = new Map();
-      if (keys.length === 1) return texts;
-      // One bad key fails the whole batch, and must cost only itself.
-      for (const key of keys) texts.set(key, (await readTexts([key])).get(key));
-      return texts;
+      // One bad key fails every `multiGet` made in the same tick, and must cost only itself.
+      return Promise.all(keys.map((key) => store.getItem(key).catch(() => undefined)));
     }
   }
 
@@ -72,9 +69,9 @@ export function createGuardedStore({ store, notices, clock }) {
     /** Never rejects. Gives `{ value, failed, newer, damaged }` a key, and `{}` if it is missing. */
     async read(keys) {
       const texts = await readTexts(keys);
-      return keys.map((key) => {
-        const reading = decode(key, texts.get(key));
-        if (reading.damaged) toSetAside.set(key, texts.get(key));
+      return keys.map((key, at) => {
+        const reading = decode(key, texts[at]);
+        if (reading.damaged) toSetAside.set(key, texts[at]);
         if (reading.damaged || reading.failed) report(key);
         if (reading.newer) report(key, 'history_newer');
         return reading;

@@ -7,7 +7,7 @@ import { createSafetyLedger } from './safetyLedger';
 
 const PATH = 'safety/backup.json';
 const IDLE_MS = 3 * SECOND;
-const NOTHING = { entries: [], known: [], settings: {} };
+const NOTHING = { entries: [], absent: [], known: [], settings: {} };
 
 const standFor = (sessions) => `${sessions.length}:${sessions[0]?.id}`;
 
@@ -33,27 +33,33 @@ export function createSafetyCopy({ repository, backup, files, clock, notices }) 
   const writeLedger = () => ledger.write({ copied, offering, unwanted: [...unwanted] });
 
   /** Rejects when the copy may be good but cannot be read, so that it is then left alone. */
-  async function previewCopy() {
+  async function previewCopy(onProgress) {
     const bytes = await files.readAll(PATH);
     if (!bytes) return NOTHING;
     try {
-      const preview = await backup.preview(new TextDecoder().decode(bytes));
-      const entries = preview.entries.filter(({ session }) => !unwanted.has(session.id));
-      return { ...preview, entries };
+      const preview = await backup.preview(new TextDecoder().decode(bytes), onProgress);
+      const wanted = (entries) => entries.filter(({ session }) => !unwanted.has(session.id));
+      return { ...preview, entries: wanted(preview.entries), absent: wanted(preview.absent) };
     } catch (error) {
       if (error instanceof Refusal && !(error instanceof NewerBackup)) return NOTHING;
       throw error;
     }
   }
 
-  /** Offers the sessions that the store has lost. Lost gaps and settings need no asking. */
-  async function findLost() {
-    const lost = await previewCopy();
-    if (lost.entries.length > 0 && !offering) notices.show('safety_copy');
-    offering = lost.entries.length > 0;
+  function setOffering(isOffering) {
+    if (isOffering && !offering) notices.show('safety_copy');
+    if (!isOffering) notices.dismiss('safety_copy');
+    offering = isOffering;
+  }
+
+  /** Offers the sessions that the store has lost, and gives what the next copy must hold on to. */
+  async function findLost(onProgress) {
+    const lost = await previewCopy(onProgress);
+    setOffering(lost.entries.length > 0);
     storeHasAll = !offering;
+    // Lost gaps, anchors and settings are simply put back.
     if (repository.hadTrouble()) await backup.restore({ ...lost, entries: [] });
-    return lost;
+    return { entries: offering ? lost.absent : [], settings: lost.settings };
   }
 
   async function rewrite() {
@@ -65,12 +71,13 @@ export function createSafetyCopy({ repository, backup, files, clock, notices }) 
     const sessions = history();
     let text = storeHasAll && (await backup.write(giveWay));
     // Writing reads every gap, so it can be what first finds the store damaged.
-    if (!text || repository.hadTrouble()) text = await backup.write(giveWay, await findLost());
+    if (!text || repository.hadTrouble())
+      text = await backup.write(giveWay, await findLost(giveWay));
     giveWay();
     await files.writeAll(PATH, text);
     if (changes !== changesBefore) return;
     unwanted.clear();
-    copied = standFor(sessions);
+    copied = storeHasAll ? standFor(sessions) : null;
   }
 
   /** Work that fails or gives way is done again after the next change or launch. */
@@ -105,8 +112,7 @@ export function createSafetyCopy({ repository, backup, files, clock, notices }) 
   const answerOffer = (answer) =>
     queue.run(async () => {
       await answer(await previewCopy());
-      offering = false;
-      notices.dismiss('safety_copy');
+      setOffering(false);
       noteChange();
     });
 
@@ -117,7 +123,7 @@ export function createSafetyCopy({ repository, backup, files, clock, notices }) 
     start: () => (started ??= inBackground(check)),
     restore: () => answerOffer((lost) => backup.restore(lost)),
     decline: () =>
-      answerOffer((lost) => lost.entries.forEach(({ session }) => unwanted.add(session.id))),
+      answerOffer((lost) => lost.absent.forEach(({ session }) => unwanted.add(session.id))),
     settled: queue.settled,
   };
 }

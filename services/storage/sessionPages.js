@@ -17,6 +17,7 @@ export function createSessionPages({ guarded, index }) {
   const pages = [];
   const pageOf = new Map();
   const unwritten = new Set();
+  const failed = [];
   let unread = null;
   let highest = 0;
 
@@ -56,9 +57,14 @@ export function createSessionPages({ guarded, index }) {
       if (numbers.length === 0) return false;
       (await guarded.read(numbers.map(keyOf))).forEach((reading, position) => {
         if (isWritable(reading)) adopt(numbers[position], reading);
+        if (reading.failed) failed.push(numbers[position]);
       });
+      pages.sort((a, b) => b.number - a.number);
       return true;
     },
+
+    /** Has `readSome` try the pages whose read failed once more. */
+    retryFailed: () => void unread?.push(...failed.splice(0)),
 
     /** Gives a page to each of `older` that has none, and finds the pages that are out of date. */
     plan(older) {

@@ -51,7 +51,16 @@ export function createSessionStore({ guarded, writes, state, clock, onChange }) 
     return pages.writeNext();
   }
 
-  const writeAll = [writeHead, writePages, writeHead];
+  // `sessions` comes first so that the time is safe soonest, and last to let go of what has moved.
+  function writeAll(onProgress) {
+    pages.retryFailed();
+    let most = 0;
+    return writes.write([writeHead, writePages, writeHead], () => {
+      const left = pages.countUnwritten() + 1;
+      most = Math.max(most, left);
+      onProgress?.(1 - left / most);
+    });
+  }
 
   return {
     get: index.get,
@@ -74,18 +83,14 @@ export function createSessionStore({ guarded, writes, state, clock, onChange }) 
       for (const session of sessions) index.change(session.id, session);
       publish();
       if (sessions.some(isFinished)) onChange();
-      let mostPages = 1;
-      return writes.write(sessions.every(isUnfinished) ? [writeHead] : writeAll, () => {
-        mostPages = Math.max(mostPages, pages.countUnwritten() + 1);
-        onProgress?.(1 - (pages.countUnwritten() + 1) / mostPages);
-      });
+      return sessions.every(isUnfinished) ? writes.write([writeHead]) : writeAll(onProgress);
     },
 
     delete(id) {
       index.change(id, null);
       publish();
       onChange({ deletedId: id });
-      return writes.write(writeAll);
+      return writeAll();
     },
   };
 }

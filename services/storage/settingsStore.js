@@ -18,6 +18,8 @@ export function createSettingsStore({ guarded, writes, state, onChange }) {
     if (!stored.failed) return;
     [stored] = await guarded.read([KEY]);
     if (stored.value) publish();
+    // Writing sets the damage aside, so that it is not reported at every launch.
+    if (stored.damaged) writes.write([write]);
   }
 
   async function write() {

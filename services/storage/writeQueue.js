@@ -24,9 +24,13 @@ export function createWriteQueue({ notices, clock }) {
   }
 
   async function finishAll(steps, afterEach) {
-    for (const step of steps) await finish(step, afterEach);
-    for (const step of [...failedSteps]) if (!steps.includes(step)) await finish(step);
-    return !steps.some((step) => failedSteps.has(step));
+    const tried = new Set();
+    for (const step of [...steps, ...failedSteps]) {
+      const hasJustFailed = tried.has(step) && failedSteps.has(step);
+      if (!hasJustFailed) await finish(step, afterEach);
+      tried.add(step);
+    }
+    return failedSteps.size === 0;
   }
 
   function track(job) {
@@ -36,7 +40,7 @@ export function createWriteQueue({ notices, clock }) {
   }
 
   return {
-    /** Runs the steps in order. Never rejects: resolves to whether they all succeeded. */
+    /** Runs the steps in order. Never rejects: resolves to whether nothing is left unsaved. */
     write: (steps, afterEach) => track(finishAll(steps, afterEach)),
     /** Makes `settled` wait for a job of several writes. */
     track,

@@ -1,13 +1,23 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
+
+function readStart(file, length) {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
 
 export const picker = {
-  /** Resolves to `{ name, size, bytes() }`, or to null if the student picks nothing. */
+  /** Resolves to `{ name, size, bytes(most?) }`, or to null if the student picks nothing. */
   async pickFile() {
     // Apps disagree on a CSV's media type, so a filter would grey out good files.
     const { canceled, assets } = await getDocumentAsync({ type: '*/*' });
     if (canceled) return null;
     const copy = new File(assets[0].uri);
-    return { name: assets[0].name, size: copy.size, bytes: () => copy.bytes() };
+    const { size } = copy;
+    return { name: assets[0].name, size, bytes: async (most = size) => readStart(copy, most) };
   },
 };

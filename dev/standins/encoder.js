@@ -2,11 +2,21 @@ import { codedError } from '../../modules/timelapse/src/errors';
 import { codedSize } from '../../modules/timelapse/src/mp4/sampleBoxes';
 import { createQueue } from '../../utils/queue';
 import { drawFrame } from './drawFrame';
+import { toVideoFrame } from './toVideoFrame';
 
 const BASELINE_720P = 'avc1.42001f';
 
 const canvasOf = (width, height) =>
   new OffscreenCanvas(width, height).getContext('2d', { alpha: false, willReadFrequently: true });
+
+/** `fetch` takes a `data:` URI too, but spends longer on it than the decoder does on the JPEG. */
+async function load(uri) {
+  if (!uri.startsWith('data:')) return (await fetch(uri)).blob();
+  const text = atob(uri.slice(uri.indexOf(',') + 1));
+  const bytes = new Uint8Array(text.length);
+  for (let at = 0; at < text.length; at += 1) bytes[at] = text.charCodeAt(at);
+  return new Blob([bytes]);
+}
 
 function packetOf(chunk) {
   const data = new Uint8Array(chunk.byteLength);
@@ -24,7 +34,7 @@ export function createBrowserEncoder() {
   async function decode(uri) {
     if (decoded?.uri === uri) return decoded.bitmap;
     try {
-      const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+      const bitmap = await createImageBitmap(await load(uri));
       decoded?.bitmap.close();
       decoded = { uri, bitmap };
       return bitmap;
@@ -72,7 +82,7 @@ export function createBrowserEncoder() {
     const { codec, packets, settings, context } = run;
     drawFrame(context, await decode(uri), { ...settings, picture, labels });
     const duration = 1e6 / settings.fps;
-    const frame = new VideoFrame(context.canvas, { timestamp: frameIndex * duration, duration });
+    const frame = toVideoFrame(context, { timestamp: frameIndex * duration, duration });
     try {
       codec.encode(frame, { keyFrame });
     } finally {

@@ -71,7 +71,7 @@ export function createFakeEncoder({
     slice[0] = keyFrame || isFirst ? 0x65 : 0x41;
     slice.set(name, 1);
     const parameterSets = keyFrame || isFirst ? codec.parameterSets : [];
-    codec.inside.push(toPackets({ slices: [slice], parameterSets, isFirst }, framing));
+    codec.inside.push(toPackets([...parameterSets, slice], framing, isFirst));
     return codec.inside.length > lag ? codec.inside.shift() : [];
   }
 

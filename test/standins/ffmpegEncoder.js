@@ -1,11 +1,8 @@
 import { codedError } from '../../modules/timelapse/src/errors';
-import { typeOf, UNIT } from '../../modules/timelapse/src/h264/units';
 import { ffmpeg } from '../support/ffmpeg';
 import { drawPixels } from './drawPixels';
 import { toPackets } from './packets';
 import { startX264 } from './x264';
-
-const isParameterSet = (unit) => typeOf(unit) === UNIT.sps || typeOf(unit) === UNIT.pps;
 
 // Tests show the same few stills again and again, and starting ffmpeg is the slow part.
 const decoded = new Map();
@@ -64,9 +61,7 @@ export function createFfmpegEncoder({
       const { settings, codec, inside } = run;
       const isFirst = run.frames++ === 0;
       const units = await codec.encode(drawPixels(decode(uri), { ...settings, picture, labels }));
-      const slices = units.filter((unit) => !isParameterSet(unit));
-      const parameterSets = units.filter(isParameterSet);
-      inside.push(toPackets({ slices, parameterSets, isFirst }, framing));
+      inside.push(toPackets(units, framing, isFirst));
       return inside.length > lag ? inside.shift() : [];
     },
 

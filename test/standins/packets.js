@@ -1,6 +1,9 @@
 import { concat, uint32s } from '../../modules/timelapse/src/bytes';
+import { typeOf, UNIT } from '../../modules/timelapse/src/h264/units';
 
 const DELIMITER = [0x09, 0xf0];
+
+const isParameterSet = (unit) => typeOf(unit) === UNIT.sps || typeOf(unit) === UNIT.pps;
 
 const annexB = (units, startCode = [0, 0, 0, 1], padding = []) => ({
   data: concat(units.flatMap((unit) => [startCode, unit, padding])),
@@ -29,4 +32,7 @@ const PACKAGING = {
 export const FRAMINGS = Object.keys(PACKAGING);
 
 /** One frame's NAL units, as the packets that an encoder of that framing would give. */
-export const toPackets = (frame, framing) => PACKAGING[framing](frame);
+export function toPackets(units, framing, isFirst) {
+  const slices = units.filter((unit) => !isParameterSet(unit));
+  return PACKAGING[framing]({ slices, parameterSets: units.filter(isParameterSet), isFirst });
+}

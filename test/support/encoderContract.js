@@ -49,11 +49,12 @@ async function film(encoder, uris, { settings, drawing } = {}) {
   return createPacketReader()([...packets, ...(await encoder.stop())]);
 }
 
-/** Decodes frames as a bare H.264 stream, so that no MP4 of ours has a say. */
-function watch(frames, size) {
-  const stream = concat(frames.flatMap(({ units }) => units.flatMap((unit) => [[0, 0, 1], unit])));
-  return withTempFile(stream, (path) => readPictures(path, size ?? probeClip(path)));
-}
+/** Frames as a bare H.264 stream, so that no MP4 of ours has a say. */
+const streamOf = (frames) =>
+  concat(frames.flatMap(({ units }) => units.flatMap((unit) => [[0, 0, 1], unit])));
+
+const watch = (frames, size) =>
+  withTempFile(streamOf(frames), (path) => readPictures(path, size ?? probeClip(path)));
 
 const keyIndexes = (frames) => frames.flatMap(({ config }, index) => (config ? [index] : []));
 
@@ -114,8 +115,11 @@ export const PICTURE_CONTRACT = {
     );
   },
 
-  async 'keeps colours true'(encoder, expect) {
-    const [picture] = watch(await film(encoder, [testCard(1)]), PORTRAIT);
+  async 'keeps colours true, in limited-range BT.709'(encoder, expect) {
+    const frames = await film(encoder, [testCard(1)]);
+    const stream = withTempFile(streamOf(frames), probeClip);
+    expect(stream).toMatchObject({ pixelFormat: 'yuv420p', colourSpace: 'bt709' });
+    const [picture] = watch(frames, stream);
     const { above, left } = readCard(picture);
     const pixels = [above, left, picture.at(360, 640), picture.at(20, 20)];
     expect(pixels.map((pixel) => nameOf(pixel, 6) ?? pixel)).toEqual([

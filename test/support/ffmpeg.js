@@ -28,6 +28,8 @@ export function probeClip(path) {
     width: isTurned ? video.height : video.width,
     height: isTurned ? video.width : video.height,
     rotation,
+    pixelFormat: video.pix_fmt,
+    colourSpace: video.color_space,
     fps: ticks / ticksPerFrame,
     frames: Number(video.nb_read_packets),
     seconds: Number(format.duration),

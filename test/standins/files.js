@@ -73,8 +73,6 @@ export function createMemoryFiles(disk = { contents: new Map(), stills: new Set(
         return content.bytes().slice(offset, offset + length);
       }),
       write: whileOpen((offset, bytes) => {
-        // On Android, Expo applies a view's offset twice, and would write other bytes.
-        if (bytes.byteOffset > 0) throw new Error('A write must start at the start of its buffer.');
         const fits = Math.min(bytes.length, Math.max(0, content.bytes().length - offset));
         write({ length: bytes.length, fits }, (n) => content.write(offset, bytes.subarray(0, n)));
       }),

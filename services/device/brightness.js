@@ -18,24 +18,26 @@ const ofWindow = {
 let owed = null;
 let lowered = false;
 
+const isStillDim = async () =>
+  (await Brightness.getBrightnessAsync()) < Math.min(owed, DIM + SLACK);
+
 /** iOS dims the whole phone and never undoes it, so the student's level is owed back. */
 const ofPhone = {
   async lower() {
     if (lowered) return;
     await ofPhone.restore();
-    owed = await Brightness.getBrightnessAsync();
+    owed ??= await Brightness.getBrightnessAsync();
     await Brightness.setBrightnessAsync(Math.min(owed, DIM));
     lowered = true;
   },
 
-  // iOS ignores an app that has already left the screen, so the level stays owed until the app is
-  // back. If the screen is no longer dim by then, the level arrived or the student chose another.
+  // iOS ignores an app that has already left the screen. So the level stays owed until the app, in
+  // front, finds the screen no longer dim: the level has arrived, or the student chose another.
   async restore() {
     if (owed === null) return;
-    const stillDim = lowered || (await Brightness.getBrightnessAsync()) < DIM + SLACK;
-    if (stillDim) await Brightness.setBrightnessAsync(owed);
+    if (lowered || (await isStillDim())) await Brightness.setBrightnessAsync(owed);
     lowered = false;
-    if (appState.current() === 'active') owed = null;
+    if (appState.current() === 'active' && !(await isStillDim())) owed = null;
   },
 };
 

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { SHARE_FOLDER } from './files';
@@ -7,10 +7,10 @@ let sheetIsOpen = false;
 
 /** The receiver sees the name on disk. It may read the file late, so the next launch deletes it. */
 function fileNamed(name) {
-  const folder = new Directory(Paths.cache, SHARE_FOLDER);
-  folder.create({ idempotent: true });
   // Joining the parts would leave [ ] and ^ unescaped, which Android refuses in a URI.
-  return new File(folder.uri + encodeURIComponent(name));
+  const file = new File(`${Paths.cache.uri}${SHARE_FOLDER}/${encodeURIComponent(name)}`);
+  file.parentDirectory.create({ idempotent: true });
+  return file;
 }
 
 async function share(prepareFile, mimeType) {

@@ -29,15 +29,18 @@ export function createBackup({ repository, clock }) {
   /** What restoring would add, and what it would leave out. Stores nothing. */
   async function preview(text, onProgress) {
     const { settings, entries, skipped, repeats } = await read(text, onProgress);
+    await clock.breathe();
     const onPhone = await repository.list();
     const known = onPhone.map(({ id }) => entries.get(id)).filter(Boolean);
     // A changed clock can make two real sessions overlap, so a backup's own are not compared.
     const others = onPhone.filter(({ id }) => !entries.has(id));
     const findOverlap = createOverlapFinder(others, clock.now());
     for (const { session } of known) entries.delete(session.id);
-    await clock.breathe();
     const absent = [...entries.values()];
-    const toAdd = absent.filter(({ session }) => !findOverlap(wallRange(session)));
+    const toAdd = [];
+    await inSlices(absent, { clock }, (slice) =>
+      toAdd.push(...slice.filter(({ session }) => !findOverlap(wallRange(session)))),
+    );
 
     const isOurOwn = text.startsWith(SIGNATURE) && skipped === 0;
     if (!isOurOwn && toAdd.length > 0 && onPhone.length + toAdd.length > MAX_SESSIONS) {

@@ -67,8 +67,6 @@ export const encodeBackup = (settings, encodedEntries) =>
 ${encodedEntries.join(',\n')}
 ]}\n`;
 
-export const parseEntries = (records) => parseEach(Entry, records);
-
 /** A backup that only a later release can read. */
 export class NewerBackup extends Refusal {}
 
@@ -80,9 +78,26 @@ function parseJson(text) {
   }
 }
 
+/**
+ * Parsing a long history in one go would freeze the screen. So while a file still has one entry to
+ * a line, as it was written, its entries are left as text, to be parsed a slice at a time.
+ */
+function parseAllButEntries(text) {
+  const [first, ...rest] = text.trimEnd().split('\n');
+  const last = rest.pop();
+  const isAsWritten = last === ']}' && rest.every((line) => line.startsWith('{"session":'));
+  const opening = isAsWritten && parseJson(first + last);
+  return opening?.entries?.length === 0 ? { ...opening, entries: rest } : parseJson(text);
+}
+
+const parseIfText = (record) =>
+  typeof record === 'string' ? parseJson(record.replace(/,\s*$/, '')) : record;
+
+export const parseEntries = (records) => parseEach(Entry, records.map(parseIfText));
+
 /** Gives the settings, and `records` for `parseEntries` to check a slice at a time. */
 export function decodeBackup(text) {
-  const json = parseJson(text);
+  const json = parseAllButEntries(text);
   if (json?.format !== FORMAT && !text.startsWith(SIGNATURE)) {
     throw new Refusal('That file is not a Deskreel backup.');
   }

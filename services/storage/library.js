@@ -9,12 +9,15 @@ import { cleanNote, cleanSubject } from '../../utils/text';
 import { refuseImpossible, refuseOverlap, withEnd } from './corrections';
 import { VIDEOS_FOLDER, videoPathsOf } from './videoPaths';
 
+const filesOf = (session) => Object.values(videoPathsOf(session));
+
 /** The frame count stays: it is what tells "Video unavailable" from "No video". */
-const withoutVideo = ({ clipUnfinished, ...session }) => ({
+const withoutVideo = (session) => ({
   ...session,
   videoPath: null,
   thumbnailPath: null,
   videoBytes: 0,
+  clipUnfinished: undefined,
 });
 
 function oneAtATime(actions) {
@@ -44,8 +47,6 @@ export function createLibrary({ repository, files, clock }) {
       Promise.all(slice.map((path) => files.remove(path))),
     );
   }
-
-  const filesOf = (session) => Object.values(videoPathsOf(session));
 
   const changes = {
     describe: (id, { subject, note }) =>

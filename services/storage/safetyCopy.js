@@ -71,8 +71,9 @@ export function createSafetyCopy({ repository, backup, files, clock, notices }) 
     const sessions = history();
     let text = storeHasAll && (await backup.write(giveWay));
     // Writing reads every gap, so it can be what first finds the store damaged.
-    if (!text || repository.hadTrouble())
+    if (!text || repository.hadTrouble()) {
       text = await backup.write(giveWay, await findLost(giveWay));
+    }
     giveWay();
     await files.writeAll(PATH, text);
     if (changes !== changesBefore) return;

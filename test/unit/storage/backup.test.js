@@ -114,6 +114,24 @@ test('a backup keeps the gaps behind an end that was moved earlier', async () =>
   expect(await entriesIn(app)).toEqual([entryOf({ ...session, edited: true })]);
 });
 
+test.each([
+  ['Windows line ends', (text) => text.replaceAll('\n', '\r\n')],
+  ['indentation', (text) => JSON.stringify(JSON.parse(text), null, 2)],
+  ['no line breaks', (text) => text.replaceAll('\n', '')],
+  ['its first two lines joined', (text) => text.replace('\n', '')],
+  ['empty lines', (text) => text.replaceAll('\n', '\n\n')],
+])('a backup saved again with %s reads the same', async (_, resave) => {
+  const text = resave(await backupOf(historyOf(3)));
+  const preview = await (await launch()).backup.preview(text);
+  expect(preview).toMatchObject({ entries: historyOf(3).map(entryOf), skipped: 0 });
+});
+
+test('one garbled line of a backup costs only its own session', async () => {
+  const text = (await backupOf(historyOf(3))).replace('"gaps":[', '"gaps"?[');
+  const preview = await (await launch()).backup.preview(text);
+  expect(preview).toMatchObject({ sessions: historyOf(3).slice(1), skipped: 1 });
+});
+
 describe('a backup that was tampered with', () => {
   const previewOf = async (entry) => (await launch()).backup.preview(foreignBackup([entry]));
 

@@ -1,5 +1,5 @@
+import { readFileSync } from 'node:fs';
 import { frameTime } from '../../../utils/anchors';
-import backup from '../../fixtures/format-1/backup.json';
 import values from '../../fixtures/format-1/store.json';
 import { createMemoryStore } from '../../standins/store';
 import { launch } from './storage';
@@ -88,6 +88,7 @@ test('a store of format version 1 opens whole, with its running session', async 
 
 test('a backup of format version 1 restores whole', async () => {
   const app = await launch();
-  await app.backup.restore(await app.backup.preview(JSON.stringify(backup)));
+  const text = readFileSync(`${__dirname}/../../fixtures/format-1/backup.json`, 'utf8');
+  await app.backup.restore(await app.backup.preview(text));
   await expectWhole(await app.relaunch());
 });

@@ -1,6 +1,6 @@
 import { MAX_SESSIONS } from '../../constants/limits';
 import { readEntry } from '../../utils/csv/entry';
-import { createSieve, planImport, subjectsOf, toSession } from '../../utils/csv/plan';
+import { createSieve, subjectsOf, toSession } from '../../utils/csv/plan';
 import { Doubt } from '../../utils/csv/questions';
 import { rowsOf } from '../../utils/csv/rows';
 import { findTable } from '../../utils/csv/table';
@@ -67,19 +67,17 @@ export function createCsvImport({ repository, clock }) {
           unreadable.push({ line: row.line, cause: thrown.message });
         }
       }
+      checkRoom(history.length, sifted.fresh.length);
     });
 
     await clock.breathe();
     const entries = sifted.fresh.sort((a, b) => a.from - b.from || a.to - b.to);
-    const found = {
+    return {
       entries,
       subjects: subjectsOf(entries),
       duplicates: sifted.duplicates,
       skipped: unreadable.concat(sifted.clashes),
     };
-    await clock.breathe();
-    checkRoom(history.length, planImport(found).entries.length);
-    return found;
   }
 
   const preview = (file, answers, onProgress) =>

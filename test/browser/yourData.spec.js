@@ -24,7 +24,10 @@ async function changePhone(page, app) {
   await app.tab('Settings');
 }
 
-test.beforeEach(({ app }) => app.open());
+test.beforeEach(async ({ app, page }) => {
+  await app.open();
+  await page.clock.resume();
+});
 
 test('a backup brings sessions and settings to a new phone, once', async ({ app, page }) => {
   await app.phone('seedHistory', 30);

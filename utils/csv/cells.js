@@ -1,6 +1,9 @@
 import Papa from 'papaparse';
 import { limitText } from '../text';
 
+/** In characters: three times what a spreadsheet's cell holds. No row is followed further. */
+export const LONGEST_ROW = 100_000;
+
 // The first branch finds spaces before an opening quote. The second steps over quoted text.
 const SPACE_BEFORE_QUOTE = /([,;\t|]) +(?=")|"[^"]*"/g;
 

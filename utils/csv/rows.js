@@ -1,11 +1,8 @@
-import { firstRow, lineAt } from './cells';
+import { LONGEST_ROW, firstRow, lineAt } from './cells';
 import { hasUnquotedLayout, unquotedRowAt } from './unquotedRow';
 
-// Three times what a spreadsheet's cell holds. A quote that stays open for longer will not close.
-const LONGEST_ROW = 100_000;
-
 // A spreadsheet can save a million empty rows, so they are passed many at a time.
-const EMPTY_LINES = /[\s,;|]{0,1000}\n/y;
+const EMPTY_LINES = /(?:[\s,;|]|""){0,1000}\n/y;
 
 const countLineBreaks = (text) => text.length - text.replace(/\n+/g, '').length;
 
@@ -18,10 +15,11 @@ function emptyRowsAt(at, { body }) {
 const overlongRowAt = (at, { body }) =>
   lineAt(body, at).length > LONGEST_ROW && { cells: [], lineCount: 1, fault: 'It is too long.' };
 
-function quotedRowAt(at, { body, delimiter }) {
+function quotedRowAt(at, { body, delimiter, titles }) {
+  const runsOn = ({ open, cells }) => open && cells.length <= titles.length;
   const line = lineAt(body, at);
   let row = firstRow(line, delimiter);
-  for (let reach = 2 * line.length; row.open && reach <= 2 * LONGEST_ROW; reach *= 2) {
+  for (let reach = 2 * line.length; runsOn(row) && reach <= 2 * LONGEST_ROW; reach *= 2) {
     row = firstRow(body.slice(at, at + reach) + lineAt(body, at + reach), delimiter);
   }
   // Quotes that do not pair up are the student's own, and must not swallow the lines below.

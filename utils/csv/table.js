@@ -36,7 +36,7 @@ export function findTable(fileText) {
 
   if (!best) {
     throw new Refusal(
-      'Deskreel found no column names that it knows. The file needs a row such as “Date, Start, Minutes, Subject”, with a start and either an end or a duration, saved as CSV UTF-8.',
+      'That file has no column names that Deskreel knows. It needs a start, and an end or a duration, as in “Date, Start, Minutes”.',
     );
   }
   if (best.twice) {

@@ -8,6 +8,9 @@ const HALF = /(?: ?([ap])\.?m\.?)?/;
 const ZONE = /(?: ?(z|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?)/;
 const TIME = new RegExp(`(?:^|t|,? (?:at )?)${CLOCK.source}${HALF.source}${ZONE.source}$`);
 
+// "9:00-10:30" is from and to. An offset comes after a "T", after seconds or after "GMT".
+const RANGE = /(^[\d:.h]+| \d\d?[:.h]\d*) ?-[\d:]+$/;
+
 // A spreadsheet holds a date as the days since the end of 1899, and saves an unformatted one so.
 const SERIAL = /^[3-6]\d{4}([.,]\d+)?$/;
 const SERIAL_ZERO = Date.UTC(1899, 11, 30);
@@ -35,8 +38,7 @@ export function splitDateTime(cell) {
   const text = plain(cell).replace(SERIAL, spellSerial);
   const match = TIME.exec(text);
   const time = match && toTime(match);
-  // With no date before it, "9:00-10:30" is a range and not a time with an offset.
-  if (!time || (match.index === 0 && text.includes('-'))) return { date: text, time: null };
+  if (!time || RANGE.test(text)) return { date: text, time: null };
   return { date: text.slice(0, match.index), time };
 }
 

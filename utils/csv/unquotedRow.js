@@ -1,4 +1,4 @@
-import { firstRow, lineAt } from './cells';
+import { LONGEST_ROW, firstRow, lineAt } from './cells';
 
 // Goodtime writes a time, two numbers, the label, the note and two flags, and quotes nothing. So a
 // row is known by how it opens and closes, and all that lies between is text.
@@ -18,7 +18,7 @@ export const hasUnquotedLayout = ({ format, columns, titles }) =>
 
 function linesAt(from, { body, delimiter, titles }) {
   const lines = [];
-  for (let at = from; at < body.length;) {
+  for (let at = from; at < Math.min(body.length, from + LONGEST_ROW);) {
     let line = lineAt(body, at);
     at += line.length + 1;
     if (lines.length > 0 && OPENING.test(line)) break;

@@ -4,7 +4,6 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
 import { useServices } from '../../../context/services';
 import { planImport } from '../../../utils/csv/plan';
-import { formatCount } from '../../../utils/format';
 import { useJob } from './job';
 import { PagedGroup } from './PagedGroup';
 import { PreviewSheet } from './PreviewSheet';
@@ -44,7 +43,8 @@ export function ImportSheet({ file, ...sheet }) {
         .filter((question) => question.answer);
       const answers = Object.fromEntries(next.map((question) => [question.id, question.answer]));
       setAnswered(next);
-      setPreview({});
+      // The last figures stay until the next arrive, so that the sheet does not jump.
+      setPreview({ ...preview, question: null });
       setPreview(await file.previewWith(answers, onProgress));
     });
 
@@ -57,7 +57,7 @@ export function ImportSheet({ file, ...sheet }) {
       testID="import-preview"
       fileName={file.name}
       fileKind={describe(file)}
-      offer={count > 0 ? { count, store } : null}
+      offer={count > 0 && !reading.busy && !reading.error ? { count, store } : null}
       {...sheet}
     >
       {questions.map((question) => (
@@ -69,13 +69,14 @@ export function ImportSheet({ file, ...sheet }) {
       ))}
       {reading.share !== null && <ProgressBar share={reading.share} label="Reading the file" />}
       <ErrorText message={reading.error} />
-      {plan && (
+      {plan && !reading.error && (
         <>
           <Totals
             count={count}
             studiedMs={plan.studiedMs}
             duplicates={preview.duplicates}
             remarks={[
+              { label: 'Skipped lines', count: plan.skipped.length },
               {
                 label: 'Shortened',
                 detail: 'The subject or note is too long, and is cut to fit',
@@ -86,7 +87,7 @@ export function ImportSheet({ file, ...sheet }) {
           />
           <SubjectTicks subjects={preview.subjects} unticked={unticked} onChange={setUnticked} />
           <PagedGroup
-            title={`${formatCount(plan.skipped.length, 'line')} skipped`}
+            title="Skipped, and why"
             what="skipped lines"
             items={plan.skipped}
             renderRow={({ line, cause }) => (

@@ -9,6 +9,7 @@ describe('a line that is no session', () => {
     ['13 Nov,9:00,,30', '“13 Nov” is not a date with a day, month and year.'],
     ['2026-11-13,25:00,,30', '“25:00” is not a time of day.'],
     ['2026-11-13,9:00-10:00,,30', '“9:00-10:00” is not a time of day.'],
+    [',2026-11-13 9:00-10:00,,30', '“2026-11-13 9:00-10:00” is not a time of day.'],
     ['2026-11-13,9:00 EST,,30', '“9:00 EST” is not a time of day.'],
     [',9:00,,30', 'It has no date.'],
     ['2026-11-13,,,30', 'It has no start time.'],

@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 
-const LEAST_LABEL_WIDTH = 88;
+const LEAST_LABEL_WIDTH = 72;
 
 /**
  * One line of a group. Its `value`, or the control given as children, sits at the right, and
@@ -28,22 +28,24 @@ export function Row({
   return (
     <Container style={styles.row} {...pressable} {...props}>
       {icon && !cramped && <Icon name={icon} color={danger ? 'danger' : iconColor} />}
-      <View style={[styles.words, { flexBasis: LEAST_LABEL_WIDTH * fontScale }]}>
-        <AppText weight="medium" color={danger ? 'dangerText' : 'text'}>
-          {label}
-        </AppText>
-        {detail && (
-          <AppText variant="detail" color="quiet">
-            {detail}
+      <View style={styles.middle}>
+        <View style={[styles.words, { flexBasis: LEAST_LABEL_WIDTH * fontScale }]}>
+          <AppText weight="medium" color={danger ? 'dangerText' : 'text'}>
+            {label}
+          </AppText>
+          {detail && (
+            <AppText variant="detail" color="quiet">
+              {detail}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
+          <AppText color="quiet" tabular style={styles.value}>
+            {value}
           </AppText>
         )}
+        {children}
       </View>
-      {value !== undefined && (
-        <AppText color="quiet" tabular style={styles.value}>
-          {value}
-        </AppText>
-      )}
-      {children}
       {onPress && !danger && !children && <Icon name="chevron-forward" size={16} color="quiet" />}
     </Container>
   );
@@ -52,13 +54,18 @@ export function Row({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     columnGap: SPACE.md,
     minHeight: 52,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
+  },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
   },
   words: { flexGrow: 1, flexShrink: 1, paddingVertical: 2 },
   value: { flexShrink: 1 },

@@ -5,13 +5,16 @@ import { useViewport } from '../context/viewport';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-const LONG_TITLE = 18;
+/** A subject can be the title, and a long one must leave room for the screen below it. */
+function titleStyle(title, modest) {
+  if (title.length > 30) return { variant: 'heading', weight: 'bold', mostScale: 1.3 };
+  return { variant: modest || title.length > 18 ? 'title' : 'display' };
+}
 
 /** A live `fact` above a large title, with a Back button before it and an `action` after it. */
 export function ScreenHeader({ fact, title, back, action }) {
   const navigation = useNavigation();
   const { landscape } = useViewport();
-  const modest = back || landscape || title.length > LONG_TITLE;
   return (
     <View style={[styles.header, landscape && styles.low]}>
       {back && <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
@@ -21,7 +24,7 @@ export function ScreenHeader({ fact, title, back, action }) {
             {fact}
           </AppText>
         )}
-        <AppText variant={modest ? 'title' : 'display'} role="heading">
+        <AppText {...titleStyle(title, back || landscape)} role="heading">
           {title}
         </AppText>
       </View>

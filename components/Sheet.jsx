@@ -7,16 +7,17 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
 /** A short task or list at the foot of the screen, open for as long as it is rendered. */
-export function Sheet({ title, onClose, children }) {
+export function Sheet({ title, footer, testID, onClose, children }) {
   const styles = useStyles();
   const { insets } = useViewport();
+  const clearance = { paddingBottom: insets.bottom + SPACE.lg };
   return (
     <Overlay
       label={title}
       onClose={onClose}
       style={[styles.foot, { paddingTop: insets.top + SPACE.md }]}
     >
-      <View style={styles.sheet}>
+      <View testID={testID} style={styles.sheet}>
         <View style={styles.header}>
           <AppText variant="figure" role="heading" aria-level={2} style={styles.title}>
             {title}
@@ -26,10 +27,11 @@ export function Sheet({ title, onClose, children }) {
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.lg }]}
+          contentContainerStyle={[styles.content, !footer && clearance]}
         >
           {children}
         </ScrollView>
+        {footer && <View style={[styles.footer, clearance]}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -53,5 +55,6 @@ const useStyles = themedStyles((palette) => ({
     paddingBottom: SPACE.sm,
   },
   title: { flex: 1, paddingLeft: SPACE.xs },
-  content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  content: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
+  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 }));

@@ -1,4 +1,11 @@
+#root {
+  display: flex;
+  height: 100%;
+}
+
 html {
+  height: 100%;
+  overflow: hidden;
   color-scheme: light dark;
   background: light-dark(#f2f2f7, #1c1c1e);
 }

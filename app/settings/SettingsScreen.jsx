@@ -20,8 +20,8 @@ export function SettingsScreen() {
       <DataGroup />
       <Group title="Privacy">
         <Row
-          label="Nothing leaves your phone unless you share it"
-          detail="Deskreel has no account, ads, analytics or tracking, and never uses the network or the microphone. Your videos and history are kept out of iCloud and Google backups, so make your own backup before you change phones."
+          label="Everything stays on this phone"
+          detail="Nothing leaves it unless you share it. Deskreel has no account, ads, analytics or tracking, and never uses the network or the microphone. Your videos and history are kept out of iCloud and Google backups, so make your own backup before you change phones."
         />
       </Group>
     </Screen>

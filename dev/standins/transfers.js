@@ -21,7 +21,7 @@ export const picker = {
       const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true });
       input.onchange = input.oncancel = () => {
         const [file] = input.files;
-        const bytes = async () => new Uint8Array(await file.arrayBuffer());
+        const bytes = async (most) => new Uint8Array(await file.slice(0, most).arrayBuffer());
         resolve(file ? { name: file.name, size: file.size, bytes } : null);
         input.remove();
       };

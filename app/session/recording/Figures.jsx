@@ -17,20 +17,22 @@ const FIGURES = [
   { label: 'Size', testID: 'video-size', read: (s) => formatBytes(s.videoBytes) },
 ];
 
-/** How the clip is growing, beside the preview given as children. */
+/** How the clip is growing: beside the preview given as children, or under it when sideways. */
 export function Figures({ children }) {
   const { fontScale, landscape } = useViewport();
+  const Line = landscape ? View : Card;
+  const mostScale = landscape ? 1.2 : undefined;
   return (
-    <View style={styles.row}>
+    <View style={landscape ? styles.stack : styles.row}>
       {children}
-      <View style={[styles.figures, landscape && styles.across, { flexBasis: 140 * fontScale }]}>
+      <View style={!landscape && [styles.cards, { flexBasis: 140 * fontScale }]}>
         {FIGURES.map(({ label, ...figure }) => (
-          <Card key={label} accessible style={styles.figure}>
-            <AppText variant="overline" color="quiet">
+          <Line key={label} accessible style={[styles.line, !landscape && styles.card]}>
+            <AppText variant="overline" color="quiet" mostScale={mostScale}>
               {label}
             </AppText>
-            <Value {...figure} />
-          </Card>
+            <Value {...figure} variant={landscape ? 'heading' : 'figure'} mostScale={mostScale} />
+          </Line>
         ))}
       </View>
     </View>
@@ -38,23 +40,18 @@ export function Figures({ children }) {
 }
 
 /** Renders only when its own text changes. */
-function Value({ read, testID }) {
+function Value({ read, ...props }) {
   return (
-    <AppText variant="figure" tabular testID={testID}>
+    <AppText tabular {...props}>
       {useRecorder(read)}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: SPACE.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.md },
-  figures: { flexGrow: 1, flexShrink: 1, gap: SPACE.sm },
-  across: { flexDirection: 'row', flexWrap: 'wrap' },
-  figure: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingVertical: SPACE.md,
-  },
+  cards: { flexGrow: 1, flexShrink: 1, gap: SPACE.sm },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  card: { flexGrow: 1, paddingVertical: SPACE.sm },
 });

@@ -39,13 +39,15 @@ export function Recording({ session }) {
 
   const since = `Since ${formatTime(toWallTime(session, session.startedAt), locale.uses24HourClock())}`;
   const title = session.subject || 'Studying';
-  const preview = session.videoEnabled && (
-    <CameraWindow
-      shortSide={landscape ? SIDEWAYS_PREVIEW.height : height * 0.135}
-      cover={(dim.dimmed && 'moon-outline') || (!cameraOn && 'videocam-off-outline')}
-    />
+  const figures = session.videoEnabled && (
+    <Figures>
+      <CameraWindow
+        shortSide={landscape ? SIDEWAYS_PREVIEW.height : height * 0.135}
+        cover={(dim.dimmed && 'moon-outline') || (!cameraOn && 'videocam-off-outline')}
+      />
+    </Figures>
   );
-  const beside = landscape && preview ? SIDEWAYS_PREVIEW.width + SPACE.lg : 0;
+  const beside = landscape && figures ? SIDEWAYS_PREVIEW.width + SPACE.lg : 0;
   const clockWidth = width - 2 * useGutters(true).paddingHorizontal - beside;
 
   return (
@@ -62,10 +64,10 @@ export function Recording({ session }) {
           gapCount={gaps.length}
           onPressGaps={() => setOpen('gaps')}
         />
-        {landscape && preview}
+        {landscape && figures}
       </View>
       {session.videoEnabled && <GapBanner session={session} gaps={gaps} />}
-      {session.videoEnabled && <Figures>{!landscape && preview}</Figures>}
+      {!landscape && figures}
 
       {open === 'gaps' && (
         <Sheet title={session.videoEnabled ? 'Gaps in the video' : 'Pauses'} onClose={close}>
@@ -86,5 +88,5 @@ export function Recording({ session }) {
 
 const styles = StyleSheet.create({
   clockRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  untitled: { paddingTop: SPACE.xs, marginBottom: -SPACE.sm },
+  untitled: { paddingTop: SPACE.md, marginBottom: -SPACE.sm },
 });

@@ -23,6 +23,9 @@ export function Aim({ camera, subject, onFlip }) {
   const [{ timerOnly, clockInClip }] = useSettings();
   const permission = useCameraPermission();
   const granted = permission === 'granted';
+  const previewed = !timerOnly && permission !== 'denied';
+  const leastWidth = { flexBasis: 136 * fontScale };
+  const fact = [styles.fact, !previewed && leastWidth];
   const aiming = useIsFocused() && !timerOnly ? camera : null;
   const imagined = newSession({
     startedAt: clock.now(),
@@ -37,8 +40,8 @@ export function Aim({ camera, subject, onFlip }) {
 
   return (
     <View style={styles.row}>
-      {!timerOnly && permission !== 'denied' && (
-        <View>
+      {previewed && (
+        <View style={styles.preview}>
           <CameraWindow
             shortSide={landscape ? width * 0.17 : height * 0.185}
             cover={!granted && 'camera-outline'}
@@ -55,9 +58,9 @@ export function Aim({ camera, subject, onFlip }) {
           )}
         </View>
       )}
-      <View style={[styles.facts, { flexBasis: 140 * fontScale }]}>
-        <TodayTotal style={styles.fact} />
-        <Plan style={styles.fact} />
+      <View style={[styles.facts, leastWidth, !previewed && styles.row]}>
+        <TodayTotal style={fact} />
+        <Plan style={fact} />
         {!timerOnly && permission === 'undetermined' && (
           <Button small kind="tinted" label="Allow camera" onPress={cameraPermission.request} />
         )}
@@ -68,7 +71,8 @@ export function Aim({ camera, subject, onFlip }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.md },
-  flip: { position: 'absolute', top: SPACE.sm, right: SPACE.sm },
+  preview: { alignSelf: 'flex-start' },
+  flip: { position: 'absolute', bottom: SPACE.sm, right: SPACE.sm },
   facts: { flexGrow: 1, flexShrink: 1, gap: SPACE.md },
   fact: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -1,10 +1,9 @@
 import { subjectLabel } from './subjects';
-import { foldText } from './text';
 
 const ACCENTS = /[\u0300-\u036f]/g;
 
 // Decomposing lets "algebre" find "Algèbre", and a half-typed Korean syllable find the whole one.
-const plain = (text) => foldText(text).normalize('NFD').replace(ACCENTS, '');
+const plain = (text) => text.normalize('NFKD').toUpperCase().replace(ACCENTS, '');
 
 // Each letter typed searches again, and a session that changes is a new object.
 const plainTexts = new WeakMap();
@@ -18,7 +17,7 @@ function plainTextOf(session) {
 
 /** The sessions whose subject and note hold every word of the query between them. */
 export function searchSessions(sessions, query) {
-  const words = plain(query).split(' ').filter(Boolean);
+  const words = plain(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return sessions;
   return sessions.filter((session) => words.every((word) => plainTextOf(session).includes(word)));
 }

@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useHistoryFilter } from '../../context/historyFilter';
-import { historyItems, isHeading } from '../../utils/historyItems';
+import { useServices } from '../../context/services';
+import { groupByDate } from '../../utils/grouping';
 import { searchSessions } from '../../utils/search';
 import { AddSessionSheet } from './AddSessionSheet';
 import { DeleteSessionDialog } from './DeleteDialogs';
@@ -10,35 +11,38 @@ import { NothingListed } from './list/NothingListed';
 import { SessionRow } from './list/SessionRow';
 import { ListScreen } from './ListScreen';
 
-const idOf = (item) => item.id;
-const typeOf = (item) => (isHeading(item) ? 'heading' : 'session');
-
 export function HistoryScreen({ navigation }) {
   const { daySessions, calendar } = useHistoryFilter();
+  const uses24HourClock = useServices().locale.uses24HourClock();
   const [query, setQuery] = useState('');
   const [adding, setAdding] = useState(false);
   const [doomed, setDoomed] = useState(null);
 
   const listed = useMemo(() => searchSessions(daySessions, query), [daySessions, query]);
-  const items = useMemo(() => historyItems(listed, calendar), [listed, calendar]);
+  const groups = useMemo(() => groupByDate(listed, calendar), [listed, calendar]);
 
   const open = useCallback(({ id }) => navigation.navigate('Detail', { id }), [navigation]);
   const renderItem = useCallback(
-    ({ item }) =>
-      isHeading(item) ? (
-        <DayHeading day={item.day} sessionsOn={item.sessionsOn} calendar={calendar} />
-      ) : (
-        <SessionRow session={item} onOpen={open} onDelete={setDoomed} />
-      ),
-    [calendar, open],
+    ({ item, index }) => (
+      <>
+        {groups.opensGroup(index) && (
+          <DayHeading groups={groups} index={index} calendar={calendar} />
+        )}
+        <SessionRow
+          session={item}
+          uses24HourClock={uses24HourClock}
+          onOpen={open}
+          onDelete={setDoomed}
+        />
+      </>
+    ),
+    [groups, calendar, uses24HourClock, open],
   );
 
   return (
     <ListScreen
       testID="history-list"
-      data={items}
-      keyExtractor={idOf}
-      getItemType={typeOf}
+      data={groups.sessions}
       renderItem={renderItem}
       ListHeaderComponent={
         <HistoryHeader

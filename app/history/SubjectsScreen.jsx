@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SPACE } from '../../constants/theme';
 import { useSessions } from '../../context/history';
-import { subjectGroups } from '../../utils/historyItems';
+import { subjectGroups } from '../../utils/grouping';
 import { tallyWords } from '../../utils/sessionWords';
 import { subjectLabel } from '../../utils/subjects';
 import { ListScreen } from './ListScreen';
@@ -21,7 +21,6 @@ export function SubjectsScreen() {
   return (
     <ListScreen
       data={groups}
-      keyExtractor={({ subject }) => `subject ${subject}`}
       ListHeaderComponent={
         <View style={styles.header}>
           <ScreenHeader back title="Subjects" />

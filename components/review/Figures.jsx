@@ -4,31 +4,41 @@ import { formatBytes, formatClipLength, formatElapsed, formatNumber } from '../.
 import { wallSpan } from '../../utils/session';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Icon } from '../Icon';
 import { StatTile, StatTiles } from '../StatTile';
 import { SessionMarks } from './SessionMarks';
+
+const LEAST_WIDTH = 140;
 
 /** The studied time, and the wall span that it was part of. */
 export function TimeFigures({ session }) {
   return (
-    <Card style={styles.card}>
-      <View style={styles.figures}>
-        <Figure label="Studied" ms={session.studiedMs} variant="display" testID="studied-time" />
-        <Figure label="Wall span" ms={wallSpan(session)} variant="figure" testID="wall-span" />
-      </View>
-      <SessionMarks session={session} />
-    </Card>
+    <View style={styles.figures}>
+      <Figure icon="timer-outline" label="Studied">
+        <AppText variant="display" tabular testID="studied-time">
+          {formatElapsed(session.studiedMs)}
+        </AppText>
+        <SessionMarks session={session} />
+      </Figure>
+      <Figure icon="time-outline" label="Wall span">
+        <AppText variant="title" tabular testID="wall-span">
+          {formatElapsed(wallSpan(session))}
+        </AppText>
+      </Figure>
+    </View>
   );
 }
 
-const Figure = ({ label, ms, ...props }) => (
-  <View accessible style={styles.figure}>
-    <AppText variant="overline" color="quiet">
-      {label}
-    </AppText>
-    <AppText tabular {...props}>
-      {formatElapsed(ms)}
-    </AppText>
-  </View>
+const Figure = ({ icon, label, children }) => (
+  <Card accessible style={styles.figure}>
+    <View style={styles.label}>
+      <Icon name={icon} size={15} />
+      <AppText variant="overline" color="quiet">
+        {label}
+      </AppText>
+    </View>
+    {children}
+  </Card>
 );
 
 export const ClipFigures = ({ session }) => (
@@ -62,7 +72,19 @@ export const ClipFigures = ({ session }) => (
 );
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'center', gap: SPACE.sm },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  figure: { flexGrow: 1, minWidth: 110, justifyContent: 'space-between' },
+  figures: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'stretch',
+    gap: SPACE.sm,
+  },
+  figure: {
+    flexGrow: 1,
+    minWidth: LEAST_WIDTH,
+    maxWidth: '100%',
+    gap: SPACE.xs,
+    padding: SPACE.md,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginBottom: 'auto' },
 });

@@ -66,6 +66,7 @@ export function TimelineCard({ session, timeline, playback }) {
             </View>
           ))}
         </View>
+        {timeline.unplacedPauseMs > 0 && <Caption>When the pauses fell is not known.</Caption>}
       </View>
     </Card>
   );

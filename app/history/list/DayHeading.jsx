@@ -13,10 +13,11 @@ import { totalOf } from '../../../utils/totals';
  * A date and its total, which is the activity grid's. Late sessions move time between neighbouring
  * days, so where the total is not that of the rows below, the heading says what it counts.
  */
-export function DayHeading({ day, sessionsOn, calendar }) {
-  const nearby = useMemo(() => [day + 1, day, day - 1].flatMap(sessionsOn), [day, sessionsOn]);
+export function DayHeading({ groups, index, calendar }) {
+  const day = groups.dateAt(index);
+  const nearby = useMemo(() => groups.around(index, 1), [groups, index]);
   const total = totalOf(useDayParts(nearby, oneDay(day), calendar));
-  const sumOfRows = sumOf(sessionsOn(day), (session) => session.studiedMs);
+  const sumOfRows = sumOf(groups.around(index), (session) => session.studiedMs);
   return (
     <View accessible role="heading" aria-level={2} testID="history-day" style={styles.heading}>
       <AppText variant="overline" style={styles.name}>

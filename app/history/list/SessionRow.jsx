@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { SessionMarks } from '../../../components/review/SessionMarks';
 import { SPACE } from '../../../constants/theme';
-import { useServices } from '../../../context/services';
 import { useViewport } from '../../../context/viewport';
 import { formatBytes, formatDuration } from '../../../utils/format';
 import { sessionMarks, startWords } from '../../../utils/sessionWords';
@@ -11,12 +10,11 @@ import { subjectLabel } from '../../../utils/subjects';
 import { SwipeToDelete } from './SwipeToDelete';
 import { Thumbnail } from './Thumbnail';
 
-export const SessionRow = memo(function SessionRow({ session, onOpen, onDelete }) {
-  const { locale } = useServices();
+export const SessionRow = memo(function SessionRow({ session, uses24HourClock, onOpen, onDelete }) {
   const { cramped } = useViewport();
   const subject = subjectLabel(session.subject);
   const duration = formatDuration(session.studiedMs);
-  const start = startWords(session, locale.uses24HourClock());
+  const start = startWords(session, uses24HourClock);
   const size = session.videoPath ? formatBytes(session.videoBytes) : 'Time only';
   const marks = sessionMarks(session).map(({ label }) => label);
   const line = !cramped && styles.line;

@@ -7,14 +7,14 @@ import { meetsGoal } from '../utils/totals';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
 
-/** One day's time against the daily goal, if there is one. `aside` goes beside it. */
+/** One day's time against the daily goal, if there is one. `aside` goes beside or below it. */
 export function DayTotal({ label, ms, aside, testID }) {
   const goalMs = useGoal();
   const { cramped } = useViewport();
   const met = meetsGoal(ms, goalMs);
   return (
     <View style={styles.total}>
-      <View style={[styles.total, !cramped && styles.sideBySide]}>
+      <View style={styles.top}>
         <View accessible style={styles.words}>
           <AppText variant="overline" color="quiet" numberOfLines={1}>
             {label}
@@ -30,16 +30,17 @@ export function DayTotal({ label, ms, aside, testID }) {
             )}
           </View>
         </View>
-        {aside}
+        {!cramped && aside}
       </View>
       {goalMs > 0 && <ProgressBar share={ms / goalMs} color={met ? 'goal' : 'accent'} />}
+      {cramped && aside}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   total: { gap: SPACE.sm },
-  sideBySide: { flexDirection: 'row', justifyContent: 'space-between' },
+  top: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.sm },
   words: { flexShrink: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
 });

@@ -27,5 +27,5 @@ export const monthName = ({ first }) => spellDay(first, 'MMMM YYYY');
 export function monthsName({ first, last }, today) {
   if (last === today) return `${spellDay(first, 'MMM')} – ${spellDay(last, 'MMM')}`;
   if (sameYear(first, last)) return `${spellDay(first, 'MMM')} – ${spellDay(last, 'MMM YYYY')}`;
-  return `${spellDay(first, 'MMM ’YY')} – ${spellDay(last, 'MMM ’YY')}`;
+  return `${spellDay(first, 'MMM\u00A0’YY')} – ${spellDay(last, 'MMM\u00A0’YY')}`;
 }

@@ -18,6 +18,14 @@ const WEEK_STARTS = [
   { value: 1, label: 'Mon' },
 ];
 
+// "1.5 h" keeps the stepper one width, so its buttons stay under the thumb.
+function goalWords(minutes) {
+  if (minutes === 0) return 'Off';
+  return minutes > 60 && minutes % 30 === 0
+    ? `${minutes / 60} h`
+    : formatDuration(minutes * MINUTE);
+}
+
 export function GoalGroup() {
   const { locale } = useServices();
   const [{ dailyGoalMin, weekStart, dayEndHour }, saveSettings] = useSettings();
@@ -32,7 +40,7 @@ export function GoalGroup() {
       <Row icon="flag-outline" label="Daily goal">
         <Stepper
           name="daily goal"
-          text={dailyGoalMin === 0 ? 'Off' : formatDuration(dailyGoalMin * MINUTE)}
+          text={goalWords(dailyGoalMin)}
           value={GOALS_MIN.filter((goal) => goal < dailyGoalMin).length}
           least={0}
           most={GOALS_MIN.length - 1}

@@ -61,7 +61,14 @@ export function DayPicker({ startAt, onPick, onClose }) {
         />
         <View aria-hidden style={styles.week}>
           {weeks[0].map((day) => (
-            <AppText key={day} variant="small" color="quiet" centered style={styles.weekday}>
+            <AppText
+              key={day}
+              variant="small"
+              color="quiet"
+              mostScale={1.6}
+              centered
+              style={styles.weekday}
+            >
               {spellDay(day, 'dd')}
             </AppText>
           ))}

@@ -19,6 +19,7 @@ export function Pager({ unit, title, range, history, onTurn, small, style }) {
       <AppText
         variant={small ? 'small' : 'heading'}
         color={small ? 'quiet' : 'text'}
+        mostScale={1.4}
         centered
         aria-live="polite"
         style={styles.title}

@@ -37,6 +37,11 @@ export function PeriodCard({ unit, period, parts, onTurn, onOpen }) {
   }));
   const chosen = bars.find(({ name, ms }) => name === chosenName && ms > 0);
 
+  function turn(day) {
+    setChosenName(null);
+    onTurn(day);
+  }
+
   function caption() {
     if (chosen) return daily ? shortDayName(chosen.first, today) : chosen.name;
     return isWithin(today, period) ? `This ${unit}` : 'Total';
@@ -49,7 +54,7 @@ export function PeriodCard({ unit, period, parts, onTurn, onOpen }) {
         title={title}
         range={period}
         history={history}
-        onTurn={onTurn}
+        onTurn={turn}
         style={styles.pager}
       />
       <View style={styles.readout}>

@@ -58,7 +58,7 @@ export const ProgressOverview = memo(function ProgressOverview() {
           <Pager
             small
             unit="months"
-            title={monthsName({ first: page.first, last: pageEnd })}
+            title={monthsName({ first: page.first, last: pageEnd }, today)}
             range={page}
             history={history}
             onTurn={(to) => setTurn({ from: shown, to })}

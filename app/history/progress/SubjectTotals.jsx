@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Group';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SPACE } from '../../../constants/theme';
-import { useViewport } from '../../../context/viewport';
 import { formatCount, formatDuration } from '../../../utils/format';
 import { subjectLabel } from '../../../utils/subjects';
 import { totalOf, totalsBySubject } from '../../../utils/totals';
@@ -40,12 +39,11 @@ export function SubjectTotals({ parts }) {
 }
 
 function SubjectTotal({ name, ms, totalMs, color }) {
-  const { cramped } = useViewport();
   const percent = Math.round((100 * ms) / totalMs);
   return (
     <View accessible style={styles.row} testID="subject-total">
-      <View style={!cramped && styles.sideBySide}>
-        <AppText weight="medium" style={!cramped && styles.name}>
+      <View style={styles.words}>
+        <AppText weight="medium" style={styles.name}>
           {name}
         </AppText>
         <AppText variant="detail" color="quiet" tabular>
@@ -59,6 +57,12 @@ function SubjectTotal({ name, ms, totalMs, color }) {
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  sideBySide: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.md },
-  name: { flex: 1 },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  name: { flexShrink: 1 },
 });

@@ -116,5 +116,5 @@ test('names give the year wherever it could be mistaken', () => {
   expect(weekName(range('2026-12-21', '2026-12-27'), today)).toBe('21 Dec – 27 Dec 2026');
   expect(monthsName(range('2026-08-17', '2027-01-07'), today)).toBe('Aug – Jan');
   expect(monthsName(range('2026-03-23', '2026-08-16'), today)).toBe('Mar – Aug 2026');
-  expect(monthsName(range('2025-10-27', '2026-03-22'), today)).toBe('Oct ’25 – Mar ’26');
+  expect(monthsName(range('2025-10-27', '2026-03-22'), today)).toBe('Oct\u00A0’25 – Mar\u00A0’26');
 });

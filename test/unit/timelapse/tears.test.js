@@ -55,6 +55,20 @@ test('a kill at any byte of any write keeps exactly the frames that were written
   }
 });
 
+test('the remains of a long torn frame never make a shorter torn one look whole', async () => {
+  const rig = createRig();
+  await rig.open();
+  await rig.film(stills(0, 2));
+  rig.files.failWrites(1, (length) => length - 1);
+  await rig.film(['long'.repeat(100)]).catch(ignore);
+
+  const next = rig.relaunch();
+  await next.timelapse.reopen(CLIP);
+  next.files.failWrites(1, (length) => Math.min(length, 150));
+  await next.film(['short']).catch(ignore);
+  expect(await next.relaunch().timelapse.recover(CLIP)).toMatchObject({ frameCount: 2 });
+});
+
 const share = fc.constantFrom(0, 0.01, 0.03, 0.3, 0.6, 0.99);
 const step = fc.oneof(
   {

@@ -96,6 +96,7 @@ export function createCsvImport({ repository, clock }) {
       for (const entry of sifted.fresh.splice(0)) toSave.push({ session: toSession(entry) });
     });
     checkRoom(history.length, toSave.length);
+    await clock.breathe();
     return repository.saveMany(toSave, stageOf(onProgress, 0.3, 1));
   }
 

@@ -14,7 +14,7 @@ export function JobRow({ icon, label, detail, outcome, failure, work }) {
     : { icon, detail };
   return (
     <>
-      <Row {...look} label={label} onPress={() => run(work)}>
+      <Row {...look} label={label} aria-busy={share !== null} onPress={() => run(work)}>
         {share !== null && (
           <View style={styles.progress}>
             <ProgressBar share={share} label={`${label} progress`} />

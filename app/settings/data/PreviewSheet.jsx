@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-import { SPACE } from '../../../constants/theme';
 import { Button } from '../../../components/Button';
 import { ErrorText } from '../../../components/ErrorText';
 import { Group } from '../../../components/Group';
@@ -38,14 +36,11 @@ export function PreviewSheet({ fileName, fileKind, offer, onAdded, onClose, chil
   );
 
   return (
-    <Sheet title={sheet.title} onClose={() => busy || onClose()}>
-      <View testID={sheet.testID} style={{ gap: SPACE.lg }}>
-        <Group>
-          <Row icon="document-text-outline" label={fileName} detail={fileKind} />
-        </Group>
-        {children}
-        {footer}
-      </View>
+    <Sheet {...sheet} footer={footer} onClose={() => busy || onClose()}>
+      <Group>
+        <Row icon="document-text-outline" label={fileName} detail={fileKind} />
+      </Group>
+      {children}
     </Sheet>
   );
 }

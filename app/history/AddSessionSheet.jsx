@@ -72,7 +72,7 @@ export function AddSessionSheet({ onClose }) {
       />
       <TextField
         label="Note"
-        placeholder="What did you work on?"
+        placeholder="Optional"
         most={MAX_NOTE_LENGTH}
         value={form.note}
         onChangeText={(note) => change({ note })}

@@ -12,7 +12,7 @@ import { SessionRow } from './list/SessionRow';
 import { ListScreen } from './ListScreen';
 
 export function HistoryScreen({ navigation }) {
-  const { daySessions, calendar } = useHistoryFilter();
+  const { daySessions, calendar, subject, day } = useHistoryFilter();
   const uses24HourClock = useServices().locale.uses24HourClock();
   const [query, setQuery] = useState('');
   const [adding, setAdding] = useState(false);
@@ -43,6 +43,7 @@ export function HistoryScreen({ navigation }) {
     <ListScreen
       testID="history-list"
       data={groups.sessions}
+      narrowing={JSON.stringify([subject, day, query])}
       renderItem={renderItem}
       ListHeaderComponent={
         <HistoryHeader

@@ -1,23 +1,35 @@
-import { FlashList } from '@shopify/flash-list';
+import { useDeferredValue } from 'react';
+import { FlatList } from 'react-native';
 import { ScreenFrame, useGutters } from '../../components/ScreenFrame';
 import { useViewport } from '../../context/viewport';
 
-// Rows change because the student filtered or searched, and the list should then stay where it is.
-const STAY_PUT = { disabled: true };
+const FIRST_ROWS = 8;
+
+// Rows hold no state, and giving a row other words costs less than making a new one.
+const byPlace = (item, index) => String(index);
 
 /**
- * A screen that is one long list. It takes FlashList's props. Rows hold no state and are keyed by
- * their place, since FlashList would otherwise put a new first row last in the focus order.
+ * A screen that is one long list, and takes FlatList's props. `narrowing` names the filters in
+ * force. When it changes every row is new, so the first screenful is painted ahead of the rest.
  */
-export function ListScreen({ children, ...listProps }) {
+export function ListScreen({ data, narrowing, children, ...listProps }) {
   const padding = { ...useGutters(), paddingBottom: useViewport().tabBarClearance };
+  const justNarrowed = useDeferredValue(narrowing) !== narrowing;
   return (
     <ScreenFrame>
-      <FlashList
+      <FlatList
+        data={justNarrowed ? data.slice(0, FIRST_ROWS) : data}
+        keyExtractor={byPlace}
+        initialNumToRender={FIRST_ROWS}
+        // Small batches, close together, keep each task short while the list scrolls.
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={10}
+        windowSize={7}
+        // Clipping would take the focus from a field in the header.
+        removeClippedSubviews={false}
         contentContainerStyle={padding}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={STAY_PUT}
         {...listProps}
       />
       {children}

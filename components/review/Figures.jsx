@@ -84,7 +84,8 @@ const styles = StyleSheet.create({
     minWidth: LEAST_WIDTH,
     maxWidth: '100%',
     gap: SPACE.xs,
-    padding: SPACE.md,
+    paddingVertical: SPACE.md,
+    paddingRight: SPACE.xs,
   },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginBottom: 'auto' },
 });

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.sm },
-  yielding: { flexShrink: 1 },
+  yielding: { flex: 1 },
 });

@@ -1,4 +1,11 @@
-import { createContext, useContext, useMemo, useState } from 'react';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useMemo,
+  useOptimistic,
+  useState,
+} from 'react';
 import { historyRange } from '../utils/dayParts';
 import { dayName } from '../utils/dayWords';
 import { oneDay } from '../utils/periods';
@@ -16,6 +23,18 @@ function withSubject(sessions, subject) {
   return sessions.filter((session) => subjectKey(session.subject) === key);
 }
 
+function useSubjectView(subject) {
+  const all = useSessions();
+  return useMemo(
+    () => ({
+      subject,
+      sessions: withSubject(all, subject),
+      captioned: (words) => (subject === null ? words : `${words} · ${subjectLabel(subject)}`),
+    }),
+    [all, subject],
+  );
+}
+
 export function HistoryFilterProvider({ children }) {
   const all = useSessions();
   const calendar = useCalendar();
@@ -23,7 +42,8 @@ export function HistoryFilterProvider({ children }) {
   const [day, setDay] = useState(null);
 
   const history = useMemo(() => historyRange(all, calendar), [all, calendar]);
-  const sessions = useMemo(() => withSubject(all, subject), [all, subject]);
+  const view = useSubjectView(subject);
+  const { sessions } = view;
   const parts = useDayParts(sessions, oneDay(day ?? calendar.today), calendar);
 
   // Renaming or deleting can take away what was chosen, and with it the way to undo the choice.
@@ -34,18 +54,34 @@ export function HistoryFilterProvider({ children }) {
     () => ({
       calendar,
       history,
-      subject,
+      ...view,
       setSubject,
-      captioned: (words) => (subject === null ? words : `${words} · ${subjectLabel(subject)}`),
-      sessions,
       day,
       setDay,
       dayLabel: day === null ? null : dayName(day, calendar.today),
       daySessions: day === null ? sessions : parts.map(({ session }) => session),
       dayMs: totalOf(parts),
     }),
-    [calendar, history, subject, sessions, day, parts],
+    [calendar, history, view, sessions, day, parts],
   );
+
+  return <HistoryFilterContext value={filter}>{children}</HistoryFilterContext>;
+}
+
+/** For a screen that covers History: it shows a new subject at once, and the list follows after. */
+export function EagerFilterProvider({ children }) {
+  const shared = useHistoryFilter();
+  const [subject, showSubject] = useOptimistic(shared.subject);
+  const view = useSubjectView(subject);
+
+  const filter = useMemo(() => {
+    const setSubject = (next) =>
+      startTransition(() => {
+        showSubject(next);
+        shared.setSubject(next);
+      });
+    return { ...shared, ...view, setSubject };
+  }, [shared, view, showSubject]);
 
   return <HistoryFilterContext value={filter}>{children}</HistoryFilterContext>;
 }

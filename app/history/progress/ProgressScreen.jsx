@@ -3,7 +3,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { Segmented } from '../../../components/Segmented';
-import { useHistoryFilter } from '../../../context/historyFilter';
+import { EagerFilterProvider, useHistoryFilter } from '../../../context/historyFilter';
 import { useDayParts } from '../../../context/progress';
 import { useSettings } from '../../../context/settings';
 import { isWithin } from '../../../utils/days';
@@ -17,7 +17,13 @@ import { SubjectTotals } from './SubjectTotals';
 
 const UNITS = Object.entries(RANGES).map(([value, { label }]) => ({ value, label }));
 
-export function ProgressScreen({ navigation }) {
+export const ProgressScreen = ({ navigation }) => (
+  <EagerFilterProvider>
+    <Progress navigation={navigation} />
+  </EagerFilterProvider>
+);
+
+function Progress({ navigation }) {
   const { sessions, calendar, history, subject, setSubject, setDay } = useHistoryFilter();
   const [{ weekStart }] = useSettings();
   const [unit, setUnit] = useState('week');
@@ -45,7 +51,6 @@ export function ProgressScreen({ navigation }) {
       <Segmented label="Range" options={UNITS} value={unit} onChange={setUnit} />
       <SubjectFilter />
       <PeriodCard
-        key={unit}
         unit={unit}
         period={period}
         parts={parts}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { useSessions } from '../../../context/history';
 import { useHistoryFilter } from '../../../context/historyFilter';
@@ -8,7 +8,7 @@ import { SubjectPicker } from './SubjectPicker';
 const MOST_CHIPS = 20;
 
 /** Chips for the latest subjects. Any others are a search away. */
-export function SubjectFilter() {
+export const SubjectFilter = memo(function SubjectFilter() {
   const sessions = useSessions();
   const { subject: chosen, setSubject } = useHistoryFilter();
   const [picking, setPicking] = useState(false);
@@ -40,4 +40,4 @@ export function SubjectFilter() {
       )}
     </>
   );
-}
+});

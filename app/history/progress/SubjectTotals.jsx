@@ -20,8 +20,8 @@ export function SubjectTotals({ parts }) {
   const rest = subjects.slice(rows);
   return (
     <Group title="By subject">
-      {subjects.slice(0, rows).map(({ subject, ms }) => (
-        <SubjectTotal key={subject} name={subjectLabel(subject)} ms={ms} totalMs={totalMs} />
+      {subjects.slice(0, rows).map(({ subject, ms }, rank) => (
+        <SubjectTotal key={rank} name={subjectLabel(subject)} ms={ms} totalMs={totalMs} />
       ))}
       {rest.length > 0 && (
         <SubjectTotal

@@ -12,25 +12,30 @@ export const useWindowProps = () => useContext(WindowContext);
 export function CameraScreen(props) {
   const { rootRef, scroll, state } = useCameraStage();
   const opening = useRef(null);
+  const scroller = useRef(null);
 
   const place = useCallback(() => {
-    rootRef.current?.measureInWindow((rootX, rootY) =>
-      opening.current?.measureInWindow((x, y, width, height) => {
-        // A tab that is not in front has no size, and a camera with no size stops.
-        if (!width) return;
-        const top = y - rootY + scroll.get();
-        state.setState({ frame: { left: x - rootX, top, width, height } });
-      }),
-    );
-  }, [rootRef, scroll, state]);
+    const { x, y, width, height } = opening.current?.getBoundingClientRect() ?? {};
+    // A tab that is not in front has no size, and a camera with no size stops.
+    if (!width) return;
+    const [root, port, content] = [
+      rootRef.current,
+      scroller.current,
+      scroller.current.getInnerViewRef(),
+    ].map((view) => view.getBoundingClientRect());
+    const top = port.y - root.y + (y - content.y);
+    state.setState({ frame: { left: x - root.x, top, width, height } });
+  }, [rootRef, state]);
 
   useEffect(() => () => scroll.set(0), [scroll]);
+  useEffect(place);
   const onScroll = useAnimatedScrollHandler((event) => scroll.set(event.contentOffset.y));
   const windowProps = useMemo(() => ({ ref: opening, onLayout: place }), [place]);
 
   return (
     <WindowContext value={windowProps}>
       <Screen
+        ref={scroller}
         seeThrough
         wide
         onScroll={onScroll}

@@ -4,6 +4,7 @@ import { SPACE } from '../../../constants/theme';
 import { useServices } from '../../../context/services';
 import { useViewport } from '../../../context/viewport';
 
+/** Pause keeps clear of where Start was, or a double tap on Start would stop the clock unnoticed. */
 export function Controls({ status, dim, onEnd }) {
   const { recorder, haptics } = useServices();
   const { landscape } = useViewport();
@@ -20,6 +21,13 @@ export function Controls({ status, dim, onEnd }) {
     <View style={styles.controls}>
       <Button
         {...shared}
+        icon={paused ? 'play' : 'pause'}
+        label={paused ? 'Resume' : 'Pause'}
+        onPress={pauseOrResume}
+        style={landscape ? styles.share : styles.whole}
+      />
+      <Button
+        {...shared}
         small={!landscape}
         kind="tinted"
         icon={dim.held ? 'sunny' : 'moon'}
@@ -33,13 +41,6 @@ export function Controls({ status, dim, onEnd }) {
         icon="stop"
         label="End"
         onPress={onEnd}
-      />
-      <Button
-        {...shared}
-        icon={paused ? 'play' : 'pause'}
-        label={paused ? 'Resume' : 'Pause'}
-        onPress={pauseOrResume}
-        style={landscape ? styles.share : styles.whole}
       />
     </View>
   );

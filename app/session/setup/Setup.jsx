@@ -44,7 +44,12 @@ export function Setup() {
       footer={
         <>
           <ErrorText message={start.error} />
-          <Button icon="play" label="Start" onPress={timerOnly ? start.timeOnly : start.film} />
+          <Button
+            icon="play"
+            label="Start"
+            onPress={timerOnly ? start.timeOnly : start.film}
+            style={landscape && styles.underThumb}
+          />
         </>
       }
     >
@@ -89,6 +94,7 @@ export function Setup() {
 const styles = StyleSheet.create({
   column: { gap: SPACE.md },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.lg, paddingTop: SPACE.lg },
+  underThumb: { alignSelf: 'flex-end', width: '39%' },
   wider: { flex: 3 },
   narrower: { flex: 2 },
 });

@@ -115,6 +115,6 @@ export function driveApp(page, site) {
 async function whileTimersFire(page, work) {
   let done = false;
   const result = work.finally(() => (done = true));
-  while (!done) await page.clock.runFor(0);
+  while (!done) await page.clock.runFor(1);
   return result;
 }

@@ -19,18 +19,20 @@ export function createPlayback(player, frameCount) {
   const lastFrame = Math.max(0, frameCount - 1);
   const inClip = (frame) => clamp(frame, 0, lastFrame);
 
-  const showTime = (seconds) =>
-    state.setState({ frame: inClip(Math.floor((seconds + ROUNDING_SEC) * CLIP_FPS)) });
+  // A player goes on reporting the old time until a seek lands, so a chosen frame is held.
+  let held = false;
 
-  /** For after full screen, whose own controls can seek without an event. */
-  const catchUp = () => showTime(player.currentTime);
+  function showTime(seconds) {
+    if (!held) state.setState({ frame: inClip(Math.floor((seconds + ROUNDING_SEC) * CLIP_FPS)) });
+  }
 
   const listeners = {
     playingChange({ isPlaying }) {
       state.setState({ playing: isPlaying });
       // The player reports the time on a timer even while it stands still.
       player.timeUpdateEventInterval = isPlaying ? FOLLOW_EVERY_SEC : 0;
-      catchUp();
+      if (isPlaying) held = false;
+      else showTime(player.currentTime);
     },
     timeUpdate: ({ currentTime }) => showTime(currentTime),
     playToEnd: () => state.setState({ frame: lastFrame }),
@@ -38,13 +40,18 @@ export function createPlayback(player, frameCount) {
   };
 
   function seek(frame) {
+    held = true;
     state.setState({ frame: inClip(frame) });
     player.currentTime = clipSeconds(inClip(frame)) + HAIR_SEC;
   }
 
   return {
     state,
-    catchUp,
+    /** For after full screen, whose own controls can seek without an event. */
+    catchUp() {
+      held = false;
+      showTime(player.currentTime);
+    },
     follow() {
       listeners.statusChange(player);
       const subscriptions = Object.entries(listeners).map(([event, listener]) =>

@@ -32,6 +32,7 @@ export function AddSessionSheet({ onClose }) {
   // The form keeps each field's last whole time. `unfinished` marks one that is half typed.
   const [form, setForm] = useState(initial);
   const [unfinished, setUnfinished] = useState({ start: false, end: false });
+  const daysMoved = datesBetween(initial.startedAt, form.startedAt);
 
   function change(changes) {
     setForm({ ...form, ...changes });
@@ -51,7 +52,11 @@ export function AddSessionSheet({ onClose }) {
   }
 
   async function save() {
-    if (await attempt(() => library.addSession(form))) onClose();
+    if (!(await attempt(() => library.addSession(form)))) return;
+    // No filter may hide what has just been added.
+    if (form.subject !== initial.subject) filter.setSubject(null);
+    if (daysMoved !== 0) filter.setDay(null);
+    onClose();
   }
 
   const whole = !unfinished.start && !unfinished.end;
@@ -64,12 +69,7 @@ export function AddSessionSheet({ onClose }) {
     >
       <SubjectField value={form.subject} onChangeText={(subject) => change({ subject })} />
       <MomentField label="Started" initial={form.startedAt} onChange={changeStart} />
-      <MomentField
-        key={datesBetween(initial.startedAt, form.startedAt)}
-        label="Ended"
-        initial={form.endedAt}
-        onChange={changeEnd}
-      />
+      <MomentField key={daysMoved} label="Ended" initial={form.endedAt} onChange={changeEnd} />
       <TextField
         label="Note"
         placeholder="Optional"

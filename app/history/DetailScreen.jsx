@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Group } from '../../components/Group';
 import { SessionReview } from '../../components/review/SessionReview';
 import { Row } from '../../components/Row';
+import { ScreenFrame } from '../../components/ScreenFrame';
 import { TextField } from '../../components/TextField';
 import { MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useDraft } from '../../context/draft';
@@ -10,7 +11,7 @@ import { DeleteSessionDialog, DeleteVideoDialog } from './DeleteDialogs';
 
 export function DetailScreen() {
   const session = useRouteSession();
-  if (!session) return null;
+  if (!session) return <ScreenFrame />;
   return (
     <SessionReview
       key={session.id}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useHistoryFilter } from '../../context/historyFilter';
 import { useServices } from '../../context/services';
 import { groupByDate } from '../../utils/grouping';
@@ -14,11 +14,12 @@ import { ListScreen } from './ListScreen';
 export function HistoryScreen({ navigation }) {
   const { daySessions, calendar, subject, day } = useHistoryFilter();
   const uses24HourClock = useServices().locale.uses24HourClock();
-  const [query, setQuery] = useState('');
+  const list = useRef(null);
+  const [query, setQuery] = useState(null);
   const [adding, setAdding] = useState(false);
   const [doomed, setDoomed] = useState(null);
 
-  const listed = useMemo(() => searchSessions(daySessions, query), [daySessions, query]);
+  const listed = useMemo(() => searchSessions(daySessions, query ?? ''), [daySessions, query]);
   const groups = useMemo(() => groupByDate(listed, calendar), [listed, calendar]);
 
   const open = useCallback(({ id }) => navigation.navigate('Detail', { id }), [navigation]);
@@ -39,21 +40,27 @@ export function HistoryScreen({ navigation }) {
     [groups, calendar, uses24HourClock, open],
   );
 
+  function search(text) {
+    setQuery(text);
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <ListScreen
+      ref={list}
       testID="history-list"
       data={groups.sessions}
-      narrowing={JSON.stringify([subject, day, query])}
+      narrowing={JSON.stringify([subject, day, query ?? ''])}
       renderItem={renderItem}
       ListHeaderComponent={
         <HistoryHeader
           listed={listed}
           query={query}
-          onSearch={setQuery}
+          onSearch={search}
           onAdd={() => setAdding(true)}
         />
       }
-      ListEmptyComponent={<NothingListed searched={query.trim() !== ''} />}
+      ListEmptyComponent={<NothingListed searched={Boolean(query?.trim())} />}
     >
       {adding && <AddSessionSheet onClose={() => setAdding(false)} />}
       {doomed && <DeleteSessionDialog session={doomed} onClose={() => setDoomed(null)} />}

@@ -22,13 +22,12 @@ export function ListScreen({ data, narrowing, children, ...listProps }) {
         keyExtractor={byPlace}
         initialNumToRender={FIRST_ROWS}
         // Small batches, close together, keep each task short while the list scrolls.
-        maxToRenderPerBatch={2}
-        updateCellsBatchingPeriod={10}
+        maxToRenderPerBatch={1}
+        updateCellsBatchingPeriod={4}
         windowSize={7}
         // Clipping would take the focus from a field in the header.
         removeClippedSubviews={false}
         contentContainerStyle={padding}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         {...listProps}
       />

@@ -1,10 +1,11 @@
 import { SessionReview } from '../../components/review/SessionReview';
+import { ScreenFrame } from '../../components/ScreenFrame';
 import { TodayTotal } from '../../components/TodayTotal';
 import { useRouteSession } from '../../context/routeSession';
 
 export function SummaryScreen({ navigation }) {
   const session = useRouteSession();
-  if (!session) return null;
+  if (!session) return <ScreenFrame />;
 
   function goToHistory() {
     navigation.popToTop();
@@ -13,6 +14,7 @@ export function SummaryScreen({ navigation }) {
 
   return (
     <SessionReview
+      key={session.id}
       session={session}
       title="Session summary"
       figures={<TodayTotal />}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { ScreenHeader } from '../../../components/ScreenHeader';
@@ -12,18 +12,17 @@ import { ProgressOverview } from '../progress/ProgressOverview';
 import { SubjectFilter } from '../progress/SubjectFilter';
 import { ChosenDay } from './ChosenDay';
 
-/** All that stands above the sessions. Its fact counts those that are `listed`. */
+/** All that stands above the `listed` sessions. `query` is null until a search begins. */
 export function HistoryHeader({ listed, query, onSearch, onAdd }) {
   const navigation = useNavigation();
   const hasHistory = useSessions().length > 0;
   const fact = useMemo(() => tallyWords(listed), [listed]);
   // During a search the overview makes way, so that the results show above the keyboard.
-  const [searching, setSearching] = useState(false);
+  const searching = query !== null;
 
   function endSearch() {
     Keyboard.dismiss();
-    setSearching(false);
-    onSearch('');
+    onSearch(null);
   }
 
   const actions = (
@@ -54,9 +53,9 @@ export function HistoryHeader({ listed, query, onSearch, onAdd }) {
               autoCapitalize="none"
               autoCorrect={false}
               most={MAX_NOTE_LENGTH}
-              value={query}
+              value={query ?? ''}
               onChangeText={onSearch}
-              onFocus={() => setSearching(true)}
+              onFocus={() => onSearch(query ?? '')}
               style={styles.field}
             />
             {searching && <IconButton icon="close" label="Close search" onPress={endSearch} />}

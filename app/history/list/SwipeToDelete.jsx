@@ -31,7 +31,7 @@ export function SwipeToDelete({ onDelete, onPress, ...props }) {
         .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
         .onEnd(({ translationX }, finished) => {
           if (finished && translationX < -FAR_ENOUGH) scheduleOnRN(onDelete);
-          offset.set(withTiming(0, undefined, () => swiped.set(false)));
+          offset.set(withTiming(0, undefined, (atRest) => atRest && swiped.set(false)));
         }),
     [offset, swiped, onDelete],
   );

@@ -52,6 +52,17 @@ test('seeks to the same frame in a player that keeps exact times and one that ke
   }
 });
 
+test('stays on a chosen frame while the player still reports the time before the seek', () => {
+  const { playback, emit, state } = openPlayback();
+  playback.play();
+  playback.show(60);
+  emit('timeUpdate', { currentTime: 0.5 });
+  expect(state()).toMatchObject({ frame: 60, playing: false });
+  playback.play();
+  emit('timeUpdate', { currentTime: 2.5 });
+  expect(state().frame).toBe(75);
+});
+
 test('hears of a file that cannot be opened, however early the player gives up', () => {
   const { emit, state } = openPlayback({ status: 'loading' });
   expect(state().failed).toBe(false);

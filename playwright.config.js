@@ -12,5 +12,6 @@ export default defineConfig({
   projects: [
     { name: 'browser', testDir: 'test/browser', testMatch: '*.spec.js' },
     { name: 'bench', testDir: 'test/bench', testMatch: '*.bench.js', timeout: 900_000 },
+    { name: 'screenshots', testDir: 'dev/scripts', testMatch: 'screenshots.js', timeout: 900_000 },
   ],
 });

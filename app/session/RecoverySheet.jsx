@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
-import { ChangeEndSheet } from '../../components/review/ChangeEndSheet';
+import { EndForm } from '../../components/review/EndForm';
 import { Sheet } from '../../components/Sheet';
 import { StatTile, StatTiles } from '../../components/StatTile';
 import { SPACE } from '../../constants/theme';
@@ -27,6 +27,14 @@ export function RecoverySheet({ session, canContinue }) {
     navigation.navigate('HistoryTab');
   }
 
+  if (correcting) {
+    return (
+      <Sheet title="I studied until…" onClose={() => setCorrecting(false)}>
+        <EndForm session={session} onSaved={keep} />
+      </Sheet>
+    );
+  }
+
   const away = session.recovery?.wasPaused
     ? 'It was paused, so the time away will not count.'
     : 'Continuing counts the time away as studied.';
@@ -42,13 +50,6 @@ export function RecoverySheet({ session, canContinue }) {
       </StatTiles>
       <ErrorText message={error} />
       <View style={styles.choices}>
-        {canContinue && (
-          <Button
-            label="Continue session"
-            disabled={busy}
-            onPress={() => attempt(recorder.continueInterrupted)}
-          />
-        )}
         <Button
           kind={canContinue ? 'tinted' : 'main'}
           label="Keep as it is"
@@ -61,15 +62,15 @@ export function RecoverySheet({ session, canContinue }) {
           disabled={busy}
           onPress={() => setCorrecting(true)}
         />
+        {/* Last, so that a double tap does not land on Pause. */}
+        {canContinue && (
+          <Button
+            label="Continue session"
+            disabled={busy}
+            onPress={() => attempt(recorder.continueInterrupted)}
+          />
+        )}
       </View>
-      {correcting && (
-        <ChangeEndSheet
-          title="I studied until…"
-          session={session}
-          onSaved={keep}
-          onClose={() => setCorrecting(false)}
-        />
-      )}
     </Sheet>
   );
 }

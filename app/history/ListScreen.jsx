@@ -24,7 +24,7 @@ export function ListScreen({ data, narrowing, children, ...listProps }) {
         // Small batches, close together, keep each task short while the list scrolls.
         maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={4}
-        windowSize={7}
+        windowSize={5}
         // Clipping would take the focus from a field in the header.
         removeClippedSubviews={false}
         contentContainerStyle={padding}

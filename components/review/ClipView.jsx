@@ -14,7 +14,8 @@ function useClipSize(wideClip) {
   const { height, landscape } = useViewport();
   const aspectRatio = wideClip ? WIDE : 1 / WIDE;
   if (wideClip && !landscape) return { aspectRatio, width: '100%' };
-  return { aspectRatio, width: Math.round(height * (landscape ? 0.44 : 0.35) * aspectRatio) };
+  const minHeight = height * (landscape ? 0.44 : 0.35);
+  return { minHeight, width: Math.round(minHeight * aspectRatio) };
 }
 
 export function ClipView({ session, clip }) {
@@ -52,7 +53,6 @@ export function ClipView({ session, clip }) {
 
 const styles = StyleSheet.create({
   frame: {
-    alignSelf: 'center',
     overflow: 'hidden',
     borderRadius: CORNER.card,
     backgroundColor: PALETTES.dim.canvas,

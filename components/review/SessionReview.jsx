@@ -28,7 +28,7 @@ const LEAST_FIGURES_WIDTH = 164;
  */
 export function SessionReview({ session, title, back, figures, fields, actions, onDone }) {
   const { clock } = useServices();
-  const { fontScale } = useViewport();
+  const { fontScale, landscape } = useViewport();
   const clip = useClip(session);
   const { gaps, timeline } = useTimeline(session);
   const subject = useDraft(session, 'subject');
@@ -42,6 +42,18 @@ export function SessionReview({ session, title, back, figures, fields, actions, 
     clip.playback.show(timeline.frameAfter(gap));
     screen.current.scrollTo({ y: 0, animated: false });
   }
+
+  const times = (
+    <>
+      <TimeFigures session={session} />
+      {figures}
+    </>
+  );
+  const bar = timeline && clip.status !== 'opening' && (
+    <TimelineCard session={session} timeline={timeline} playback={ready && clip.playback} />
+  );
+  // On its side, a phone has no room for the clip's controls below the clip.
+  const [besideClip, belowClip] = landscape && hasClip ? [bar, times] : [times, bar];
 
   return (
     <Screen
@@ -62,15 +74,12 @@ export function SessionReview({ session, title, back, figures, fields, actions, 
       <View style={styles.cards}>
         <View style={styles.top}>
           <View style={[styles.figures, { flexBasis: LEAST_FIGURES_WIDTH * fontScale }]}>
-            <TimeFigures session={session} />
-            {figures}
+            {besideClip}
           </View>
           {hasClip && <ClipView session={session} clip={clip} />}
         </View>
         {!hasClip && <MissingClip session={session} status={clip.status} />}
-        {timeline && clip.status !== 'opening' && (
-          <TimelineCard session={session} timeline={timeline} playback={ready && clip.playback} />
-        )}
+        {belowClip}
         {session.frameCount > 0 && <ClipFigures session={session} />}
       </View>
       <SubjectField {...subject} />

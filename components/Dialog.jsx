@@ -16,7 +16,11 @@ export function Dialog({ title, message, actions = [], closeLabel = 'Cancel', on
   return (
     <Overlay label={title} onClose={onClose} style={[styles.centre, margins]}>
       <Card style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
           <AppText variant="figure" role="heading" aria-level={2} centered>
             {title}
           </AppText>
@@ -26,13 +30,13 @@ export function Dialog({ title, message, actions = [], closeLabel = 'Cancel', on
             </AppText>
           )}
           {children}
-          <View style={styles.actions}>
-            {actions.map((action) => (
-              <Button key={action.label} {...action} />
-            ))}
-            <Button kind="plain" label={closeLabel} onPress={() => onClose()} />
-          </View>
         </ScrollView>
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+          <Button kind="plain" label={closeLabel} onPress={() => onClose()} />
+        </View>
       </Card>
     </Overlay>
   );
@@ -41,6 +45,6 @@ export function Dialog({ title, message, actions = [], closeLabel = 'Cancel', on
 const styles = StyleSheet.create({
   centre: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACE.lg },
   dialog: { width: '100%', maxWidth: 340, flexShrink: 1, padding: 0, borderRadius: CORNER.sheet },
-  content: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.xl, paddingBottom: SPACE.sm },
-  actions: { gap: SPACE.sm, marginTop: SPACE.md },
+  content: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.xl, paddingBottom: SPACE.md },
+  actions: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
 });

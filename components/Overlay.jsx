@@ -2,7 +2,10 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { OnCardContext, usePalette } from '../context/palette';
 
-/** What dialogs and sheets share: a scrim over the app, closed by a tap on it or by Back. */
+/**
+ * What dialogs and sheets share: a scrim over the app, closed by a tap on it or by Back. For a second
+ * step, change what one holds: iOS leaves a dead layer behind when two close together.
+ */
 export function Overlay({ label, onClose, style, children }) {
   return (
     <Modal

@@ -82,7 +82,7 @@ export const PALETTES = {
     goalTint: '#1E3B27',
     scrim: 'rgba(0, 0, 0, 0.65)',
     cardShadow: '0 2px 8px rgba(0, 0, 0, 0.16)',
-    floatShadow: '0 6px 20px rgba(0, 0, 0, 0.5)',
+    floatShadow: '0 0 0 1px #444447, 0 6px 20px rgba(0, 0, 0, 0.5)',
   },
 };
 

@@ -23,6 +23,7 @@ export function RecoverySheet({ session, canContinue }) {
   const time = (at) => formatTime(at, locale.uses24HourClock());
 
   function keep() {
+    setCorrecting(false);
     recorder.keepInterrupted();
     navigation.navigate('HistoryTab');
   }

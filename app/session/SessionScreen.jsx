@@ -23,7 +23,7 @@ export function SessionScreen({ navigation }) {
   return (
     <>
       <Setup />
-      {interrupted && <RecoverySheet key={interrupted.session.id} {...interrupted} />}
+      {interrupted && <RecoverySheet {...interrupted} />}
     </>
   );
 }

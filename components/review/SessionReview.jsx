@@ -12,9 +12,10 @@ import { GapList } from '../GapList';
 import { Group } from '../Group';
 import { Row } from '../Row';
 import { Screen } from '../Screen';
+import { Sheet } from '../Sheet';
 import { SubjectField } from '../SubjectField';
-import { ChangeEndSheet } from './ChangeEndSheet';
 import { ClipView } from './ClipView';
+import { EndForm } from './EndForm';
 import { ClipFigures, TimeFigures } from './Figures';
 import { MissingClip } from './MissingClip';
 import { ReviewFooter } from './ReviewFooter';
@@ -101,7 +102,11 @@ export function SessionReview({ session, title, back, figures, fields, actions, 
         />
       </Group>
       {actions}
-      {changingEnd && <ChangeEndSheet session={session} onClose={() => setChangingEnd(false)} />}
+      {changingEnd && (
+        <Sheet title="Change the end" onClose={() => setChangingEnd(false)}>
+          <EndForm session={session} onSaved={() => setChangingEnd(false)} />
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ test('screenshots', async ({ app, page }) => {
   await app.open();
   await app.phone('seedHistory', 320);
   await page.evaluate(() =>
-    window.deskreel.services.repository.saveSettings({ dailyGoalMin: 300 }),
+    window.deskreel.services.repository.saveSettings({ dailyGoalMin: 240 }),
   );
   await app.press('Calculus');
   await app.toggle('Clock in the clip').click();
@@ -46,6 +46,7 @@ test('screenshots', async ({ app, page }) => {
   await app.press('Done');
   await shoot('history');
   await app.press('Progress');
-  await app.press('Previous week');
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await app.press('Previous month');
   await shoot('progress');
 });

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cameraKit as realKit } from '../../services/device/cameraKit';
 import { DeskCamera } from './DeskCamera';
-import { phone } from './phone';
+import { clock, phone } from './phone';
 
 let hasWebcam = false;
 let starting = Promise.resolve();
@@ -46,6 +46,8 @@ function BrowserCamera({ ref, ...props }) {
     ref,
     () => ({
       async takePictureAsync(options) {
+        // A phone shoots off the JavaScript thread, so the screen is never kept waiting for it.
+        await clock.breathe();
         if (phone.getState().cameraTaken) throw new Error('Another app has the camera');
         return source.current.takePictureAsync(options);
       },

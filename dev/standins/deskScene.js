@@ -104,10 +104,10 @@ function plant({ box, disc, at }) {
 
 // Each thing, and where it lies on an upright and on a sideways picture.
 const THINGS = [
-  [books, [210, 1120], [190, 540]],
+  [books, [210, 1120], [200, 300]],
   [plant, [570, 1110], [1090, 560]],
-  [watch, [180, 200], [190, 180]],
-  [mug, [520, 220], [1070, 190]],
+  [watch, [550, 200], [1080, 180]],
+  [mug, [170, 110], [200, 560]],
   [notebook, [360, 660], [640, 360]],
 ];
 

@@ -42,7 +42,7 @@ export function Recording({ session }) {
   const figures = session.videoEnabled && (
     <Figures>
       <CameraWindow
-        shortSide={landscape ? SIDEWAYS_PREVIEW.height : height * 0.135}
+        shortSide={landscape ? SIDEWAYS_PREVIEW.height : height * 0.16}
         cover={(dim.dimmed && 'moon-outline') || (!cameraOn && 'videocam-off-outline')}
       />
     </Figures>

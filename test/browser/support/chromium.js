@@ -4,7 +4,7 @@ import path from 'node:path';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** The machine's own Chromium, which must be able to encode H.264. */
-export function chromiumPath() {
+function chromiumPath() {
   const folders = process.env.PATH.split(path.delimiter);
   const places = NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name)));
   const found = process.env.CHROMIUM ?? places.find(existsSync);

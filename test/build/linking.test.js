@@ -32,9 +32,30 @@ test('builds the camera from source on Android, where the prebuilt one brings ML
   expect(linked.android.configuration.buildFromSource).toContain('expo-camera');
 });
 
-test.each(readdirSync(path.join(ROOT, 'patches')))('applies %s, and compiles it on iOS', (name) => {
-  const patch = readText(ROOT, 'patches', name);
-  const source = readText(ROOT, /^\+\+\+ b\/(.+)/m.exec(patch)[1]);
-  for (const added of patch.match(/(?<=^\+) .+/gm)) expect(source).toContain(added);
-  expect(linked.apple.configuration.buildFromSource).toContain(name.split('+')[0]);
+/** Each hunk of a patch, with the text that it looks for and the text that it leaves. */
+function hunksOf(patch) {
+  const [, ...files] = patch.split(/^diff .+\n/m);
+  return files.flatMap((text) => {
+    const [head, ...hunks] = text.split(/^@@.+\n/m);
+    const without = (lines, hunk) => hunk.replace(lines, '').replace(/^./gm, '');
+    return hunks.map((hunk) => ({
+      file: /^\+\+\+ b\/(.+)/m.exec(head)[1],
+      before: without(/^\+.*\n/gm, hunk),
+      after: without(/^-.*\n/gm, hunk),
+    }));
+  });
+}
+
+describe.each(readdirSync(path.join(ROOT, 'patches')))('%s', (name) => {
+  test.each(hunksOf(readText(ROOT, 'patches', name)))(
+    'changes $file once, however often npm installs',
+    ({ file, before, after }) => {
+      expect(readText(ROOT, file)).toContain(after);
+      expect(readText(ROOT, file)).not.toContain(before);
+    },
+  );
+
+  test('is compiled on iOS', () => {
+    expect(linked.apple.configuration.buildFromSource).toContain(name.split('+')[0]);
+  });
 });

@@ -19,15 +19,18 @@ for (const broken of ['func open() {', 'let size = max(1, 2', 'guard let = else'
   assert.notDeepEqual(faultyLines(broken), [], `The parser accepts "${broken}"`);
 }
 
-const addedBy = (patch) =>
-  `func patched() {\n${read(patch)
-    .match(/(?<=^\+)(?!\+\+).*\n/gm)
-    .join('')}}\n`;
-const files = [...filesIn('modules/timelapse/ios'), ...filesIn('patches')].filter((file) =>
-  /\.(swift|patch)$/.test(file),
-);
-for (const file of files) {
-  const lines = faultyLines(file.endsWith('.patch') ? addedBy(file) : read(file));
-  assert.deepEqual(lines, [], `${file} does not parse at line ${lines[0]} of its Swift`);
+function check(file, counts = () => true) {
+  const source = read(file);
+  const lines = faultyLines(source).filter((line) => counts(source.split('\n')[line - 1]));
+  assert.deepEqual(lines, [], `${file} does not parse at line ${lines[0]}`);
+  console.log(`ok: ${file} parses`);
 }
-console.log(`ok: the Swift in ${files.length} files parses`);
+
+for (const file of filesIn('modules/timelapse/ios')) if (file.endsWith('.swift')) check(file);
+
+// The parser stumbles over Expo's own `return ()`, which is sound Swift.
+for (const patch of filesIn('patches').map(read)) {
+  for (const file of patch.match(/(?<=^\+\+\+ b\/).+\.swift$/gm)) {
+    check(file, (line) => line.trim() !== 'return ()');
+  }
+}

@@ -2,7 +2,7 @@
 // Files are the stand-in that expo-file-system itself ships for jest-expo.
 import { File, Paths } from 'expo-file-system';
 import { useEffect, useImperativeHandle } from 'react';
-import { AppState, Platform, UIManager } from 'react-native';
+import { AppState, Platform, UIManager, View } from 'react-native';
 import { createTestAppState } from '../standins/appState';
 import { createFakeEncoder } from '../standins/encoder';
 
@@ -119,6 +119,9 @@ expoCore.requireNativeViewManager = (name) =>
   name === 'ExpoCamera' ? CameraView : requireNativeViewManager(name);
 
 UIManager.getViewManagerConfig = (name) => (name === 'RNSScreen' ? {} : undefined);
+
+// A phone's views have this, and React Native's stand-ins for them do not. Nothing is laid out here.
+View.prototype.getBoundingClientRect = () => ({ x: 0, y: 0, width: 0, height: 0 });
 
 Object.defineProperty(AppState, 'currentState', { get: appState.current });
 AppState.addEventListener = (event, listener) => ({

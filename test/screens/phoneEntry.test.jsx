@@ -1,23 +1,10 @@
 import { isIos, phone } from './nativeSide';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { AppRegistry } from 'react-native';
 import { GAP_LABELS } from '../../constants/gaps';
-import { MINUTE, SECOND } from '../../constants/limits';
 import { readWithMp4box } from '../support/mp4box';
-
-// With a cold cache, the first render also compiles much of React Native.
-jest.setTimeout(5 * MINUTE);
-
-let Root;
-
-const wait = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * SECOND));
-
-async function press(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await wait(0);
-}
+import { openApp, press, wait } from './phoneApp';
 
 /**
  * Plays what the phone reports. A number is seconds passing, a bare word an app state, `+kind` and
@@ -83,16 +70,8 @@ function expectGaps(reasons) {
   );
 }
 
-beforeAll(() => {
-  jest.useFakeTimers({ now: new Date(2027, 0, 7, 14) });
-  const register = jest.spyOn(AppRegistry, 'registerComponent');
-  require('../../index');
-  Root = register.mock.lastCall[1]();
-});
-
 beforeEach(async () => {
-  render(<Root />);
-  await wait(1);
+  await openApp();
   await press('Start');
   await wait(10);
 });

@@ -12,7 +12,7 @@ export function Overlay({ label, onClose, style, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      supportedOrientations={['portrait', 'landscape']}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       aria-label={label}
       onRequestClose={onClose}

@@ -1,5 +1,6 @@
 // Left to itself expo-camera clicks, shoots at full quality and, in a browser, returns a PNG.
-const STILL_OPTIONS = { imageType: 'jpg', quality: 0.8, shutterSound: false };
+// On Android it also decodes, turns and recompresses each still, though our encoder reads EXIF.
+const STILL_OPTIONS = { imageType: 'jpg', quality: 0.8, shutterSound: false, skipProcessing: true };
 
 /** Joins the one CameraView, which React mounts and unmounts, to the recorder, which shoots. */
 export function createCamera() {

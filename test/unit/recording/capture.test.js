@@ -137,7 +137,12 @@ describe('frames', () => {
 
   test('are silent JPEGs', async () => {
     const { view } = await startPhone();
-    expect(view.lastOptions).toEqual({ imageType: 'jpg', quality: 0.8, shutterSound: false });
+    expect(view.lastOptions).toEqual({
+      imageType: 'jpg',
+      quality: 0.8,
+      shutterSound: false,
+      skipProcessing: true,
+    });
   });
 
   test('carry the studied time, subject and date when the clock is on, also after a pause', async () => {

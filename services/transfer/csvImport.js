@@ -1,11 +1,13 @@
 import { MAX_SESSIONS } from '../../constants/limits';
 import { readEntry } from '../../utils/csv/entry';
-import { createSieve, subjectsOf, toSession } from '../../utils/csv/plan';
+import { subjectsOf, toSession } from '../../utils/csv/plan';
 import { Doubt } from '../../utils/csv/questions';
 import { rowsOf } from '../../utils/csv/rows';
+import { createTimedSieve, createUntimedSieve, rangeKey } from '../../utils/csv/sieve';
 import { findTable } from '../../utils/csv/table';
 import { createValueReader } from '../../utils/csv/values';
 import { formatCount } from '../../utils/format';
+import { wallRange } from '../../utils/overlap';
 import { Refusal } from '../../utils/refusal';
 import { SLICE_LENGTH, inSlices, stageOf } from '../../utils/slices';
 
@@ -27,7 +29,7 @@ function checkRoom(held, added) {
  *
  * - `open(text)` splits it into rows, and gives a file for `preview`.
  * - `preview(file, answers)` gives `{ question }` while something in the file can be read in several
- *   ways, and then `{ entries, subjects, duplicates, skipped }`. `answers` are by question id.
+ *   ways, and then `{ entries, subjects, duplicates, held, skipped }`. `answers` are by question id.
  * - `add(entries)` stores the entries that `planImport` kept, and gives whether all were saved.
  */
 export function createCsvImport({ repository, clock }) {
@@ -42,33 +44,45 @@ export function createCsvImport({ repository, clock }) {
         await clock.breathe();
       }
       if (!row.fault && !row.cells.some(Boolean)) continue;
-      if (rows.push(row) > MOST_ROWS) {
+      if (rows.push(survey(row)) > MOST_ROWS) {
         throw new Refusal(
           `That file has over ${formatCount(MOST_ROWS, 'row')}, and Deskreel holds up to ${LIMIT}.`,
         );
       }
-      survey(row);
     }
     if (rows.length === 0) throw new Refusal('That file has column names but no rows below them.');
     return { table, rows, valuesOf };
   }
 
-  async function siftRows({ table, rows, valuesOf }, answers, onProgress) {
-    const history = await repository.list();
+  async function readRows({ table, rows, valuesOf }, answers, onProgress) {
     const now = clock.now();
-    const { sift, sifted } = createSieve(history, now);
-    const unreadable = [];
+    const read = { timed: [], untimed: [], unreadable: [] };
     await inSlices(rows, { clock, onProgress }, (slice) => {
       for (const row of slice) {
         try {
-          sift(readEntry(row, valuesOf(row, answers), table, now));
+          const entry = readEntry(row, valuesOf(row, answers, now), table, now);
+          (entry.untimed ? read.untimed : read.timed).push(entry);
         } catch (thrown) {
           if (!(thrown instanceof Refusal)) throw thrown;
-          unreadable.push({ line: row.line, cause: thrown.message });
+          read.unreadable.push({ line: row.line, cause: thrown.message });
         }
       }
-      checkRoom(history.length, sifted.fresh.length);
     });
+    return read;
+  }
+
+  async function siftRows(file, answers, onProgress) {
+    const history = await repository.list();
+    const { timed, untimed, unreadable } = await readRows(file, answers, onProgress);
+    const sifted = { fresh: [], duplicates: 0, clashes: [], held: [] };
+    const against = { history, now: clock.now(), sifted };
+    const siftAll = (entries, sift) =>
+      inSlices(entries, { clock }, (slice) => {
+        slice.forEach(sift);
+        checkRoom(history.length, sifted.fresh.length);
+      });
+    await siftAll(timed, createTimedSieve(timed, against));
+    if (untimed.length > 0) await siftAll(untimed, createUntimedSieve(against));
 
     await clock.breathe();
     const entries = sifted.fresh.sort((a, b) => a.from - b.from || a.to - b.to);
@@ -76,6 +90,7 @@ export function createCsvImport({ repository, clock }) {
       entries,
       subjects: subjectsOf(entries),
       duplicates: sifted.duplicates,
+      held: sifted.held,
       skipped: unreadable.concat(sifted.clashes),
     };
   }
@@ -87,13 +102,14 @@ export function createCsvImport({ repository, clock }) {
     });
 
   async function add(entries, onProgress) {
-    // The history may have changed since the preview.
+    // Some of them may have been stored since the preview.
     const history = await repository.list();
-    const { sift, sifted } = createSieve(history, clock.now());
+    const stored = new Set(history.map((session) => rangeKey(wallRange(session))));
     const toSave = [];
     await inSlices(entries, { clock, onProgress: stageOf(onProgress, 0, 0.3) }, (slice) => {
-      slice.forEach(sift);
-      for (const entry of sifted.fresh.splice(0)) toSave.push({ session: toSession(entry) });
+      for (const entry of slice) {
+        if (!stored.has(rangeKey(entry))) toSave.push({ session: toSession(entry) });
+      }
     });
     checkRoom(history.length, toSave.length);
     await clock.breathe();

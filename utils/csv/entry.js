@@ -1,8 +1,12 @@
+import dayjs from 'dayjs';
 import { MAX_SESSION_MS } from '../../constants/limits';
 import { formatDate, formatDuration } from '../format';
 import { Refusal } from '../refusal';
 import { cleanNote, cleanSubject } from '../text';
 import { readTiming } from './timing';
+
+const TOTAL =
+  /^((sub|grand|day|daily|week|weekly|month|monthly)[ -]?)?(totals?|sum|average)( (for|of) .*| hours| minutes| time)?:?$/i;
 
 function checkShape({ cells, fault }, { titles, delimiter }) {
   if (fault) throw new Refusal(fault);
@@ -12,7 +16,7 @@ function checkShape({ cells, fault }, { titles, delimiter }) {
   }
 }
 
-function checkTiming({ from, to, studiedMs }, { keepsEmpty }, now) {
+function checkTiming({ from, to, studiedMs, untimed }, { keepsEmpty }, now) {
   if (to < from) throw new Refusal('It ends before it starts.');
   if (to - from > MAX_SESSION_MS) {
     throw new Refusal(
@@ -21,7 +25,8 @@ function checkTiming({ from, to, studiedMs }, { keepsEmpty }, now) {
   }
   if (studiedMs < 0) throw new Refusal('Its pause is longer than the session.');
   if (studiedMs === 0 && !keepsEmpty) throw new Refusal('It has no studied time.');
-  if (to > now) throw new Refusal(`It ends in the future, on ${formatDate(to)}.`);
+  const earliestEnd = untimed ? dayjs(from).startOf('day') : to;
+  if (earliestEnd > now) throw new Refusal(`It ends in the future, on ${formatDate(to)}.`);
 }
 
 /**
@@ -31,6 +36,11 @@ function checkTiming({ from, to, studiedMs }, { keepsEmpty }, now) {
 export function readEntry(row, values, table, now) {
   checkShape(row, table);
   if (/^(true|yes|1)$/i.test(values.text('isBreak'))) throw new Refusal('It is a break.');
+  const label = values.text('start')
+    ? [values.text('start')]
+    : [row.cells.find(Boolean), values.text('subject')];
+  if (!values.text('end') && label.some((text) => TOTAL.test(text)))
+    throw new Refusal('It is a total.');
   const timing = readTiming(values, table.columns);
   checkTiming(timing, table.format, now);
 

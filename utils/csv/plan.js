@@ -1,42 +1,8 @@
-import { formatDate } from '../format';
 import { sumOf } from '../numbers';
 import { createOverlapFinder, wallRange } from '../overlap';
 import { newSession } from '../session';
 import { subjectKey, subjectLabel } from '../subjects';
-
-const rangeKey = ({ from, to }) => `${from} ${to}`;
-
-/**
- * Sorts a file's entries, given to `sift` one by one, into those that are `fresh`, `duplicates` of
- * a session in `history` or of an earlier line, and `clashes` with time that is already counted.
- */
-export function createSieve(history, now) {
-  const findOverlap = createOverlapFinder(history, now);
-  // A session that was renamed since is still the same one, so only its times are compared.
-  const stored = new Set(history.map((session) => rangeKey(wallRange(session, now))));
-  const seen = new Set();
-  const sifted = { fresh: [], duplicates: 0, clashes: [] };
-
-  function sift(entry) {
-    const range = rangeKey(entry);
-    const identity = `${range} ${subjectKey(entry.subject)}`;
-    const other = findOverlap(entry);
-    if (stored.has(range) || seen.has(identity)) {
-      sifted.duplicates += 1;
-    } else if (other) {
-      const which = `${subjectLabel(other.subject)}, ${formatDate(wallRange(other, now).from)}`;
-      sifted.clashes.push({
-        line: entry.line,
-        cause: `It overlaps a session in History (${which}).`,
-      });
-    } else {
-      sifted.fresh.push(entry);
-    }
-    seen.add(identity);
-  }
-
-  return { sift, sifted };
-}
+import { clashWith } from './sieve';
 
 /** Each subject once, as first spelled, with its `count` and `studiedMs`. The largest is first. */
 export function subjectsOf(entries) {
@@ -51,26 +17,70 @@ export function subjectsOf(entries) {
 }
 
 /**
- * What an import adds and skips, without the subjects whose keys are `unticked`. `entries` come in
- * order of start. Of two that overlap the earlier stays, so unticking it lets the other in.
+ * Gives each moment to one of the `ranges` that cover it: the one that started last, as a task that
+ * is begun interrupts the one before. Maps each range to its `ownMs` and to a `rival` that took some.
  */
-export function planImport({ entries, skipped }, unticked = new Set()) {
+function divideTime(ranges) {
+  const shares = new Map(ranges.map((range) => [range, { ownMs: 0 }]));
+  const open = [];
+  let at = -Infinity;
+
+  function passTo(time) {
+    while (open.length > 0 && at < time) {
+      const range = open[open.length - 1];
+      const until = Math.max(at, Math.min(range.to, time));
+      shares.get(range).ownMs += until - at;
+      at = until;
+      if (range.to <= time) open.pop();
+    }
+    at = time;
+  }
+
+  // Of two with the same times, the one that stands first comes to lie on top.
+  for (const range of [...ranges].reverse().sort((a, b) => a.from - b.from || b.to - a.to)) {
+    passTo(range.from);
+    if (open.length > 0) shares.get(open[open.length - 1]).rival ??= range;
+    open.push(range);
+  }
+  passTo(Infinity);
+  return shares;
+}
+
+const coveredBy = ({ session, line, subject }, entry) =>
+  session
+    ? clashWith(session, entry)
+    : { line: entry.line, cause: `It overlaps line ${line} (${subjectLabel(subject)}).` };
+
+/**
+ * What an import adds and skips, without the subjects whose keys are `unticked`. Rows that overlap
+ * are all added, and the time that they share counts once: for the earlier row it is a pause.
+ */
+export function planImport({ entries, held, skipped }, unticked = new Set()) {
+  const ticked = entries.filter(({ subject }) => !unticked.has(subjectKey(subject)));
+  const stored = held.map((session) => ({ session, ...wallRange(session) }));
+  const shares = divideTime(stored.concat(ticked));
+  // A stored session never changes, so no row may take time that it already counts.
+  const unyielding = held.filter(({ studiedMs }, at) => studiedMs > shares.get(stored[at]).ownMs);
+  const findOverlap = createOverlapFinder(unyielding);
+
   const kept = [];
   const overlaps = [];
-  for (const entry of entries) {
-    if (unticked.has(subjectKey(entry.subject))) continue;
-    const last = kept[kept.length - 1];
-    if (last && entry.from < last.to) {
-      const cause = `It overlaps line ${last.line} (${subjectLabel(last.subject)}).`;
-      overlaps.push({ line: entry.line, cause });
-    } else {
-      kept.push(entry);
-    }
+  for (const entry of ticked) {
+    const { ownMs, rival } = shares.get(entry);
+    const other = findOverlap(entry);
+    if (other) overlaps.push(clashWith(other, entry));
+    else if (entry.studiedMs <= ownMs) kept.push(entry);
+    else if (ownMs === 0) overlaps.push(coveredBy(rival, entry));
+    else kept.push({ ...entry, studiedMs: ownMs, sharedMs: entry.studiedMs - ownMs, rival });
   }
   return {
     entries: kept,
     studiedMs: sumOf(kept, (entry) => entry.studiedMs),
     shortened: kept.filter((entry) => entry.shortened).length,
+    untimed: kept.filter((entry) => entry.untimed).length,
+    shared: kept
+      .filter((entry) => entry.sharedMs)
+      .map((entry) => ({ ...coveredBy(entry.rival, entry), sharedMs: entry.sharedMs })),
     skipped: skipped.concat(overlaps).sort((a, b) => a.line - b.line),
   };
 }

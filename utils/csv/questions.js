@@ -13,6 +13,11 @@ const KINDS = {
     labels: { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' },
     spell: formatDate,
   },
+  year: {
+    title: 'Which year are the dates in?',
+    labels: { recent: 'The last twelve months', earlier: 'The twelve months before' },
+    spell: formatDate,
+  },
   unit: {
     title: 'Minutes, hours or seconds?',
     labels: { minutes: 'Minutes', hours: 'Hours', seconds: 'Seconds' },
@@ -38,7 +43,8 @@ const KINDS = {
 /** Thrown at a cell that can be read in several ways. Reading stops until the student has chosen. */
 export class Doubt extends Error {
   constructor({ id, kind, readings, line, column, cell }) {
-    const { title, labels, spell } = KINDS[kind];
+    const { labels, spell } = KINDS[kind];
+    const title = readings.yearFirst ? 'Which part of the date comes first?' : KINDS[kind].title;
     super(title);
     this.question = {
       id,

@@ -1,11 +1,14 @@
 import { Refusal } from '../refusal';
-import { quote } from './cells';
-import { fittingOrders, readDays } from './dates';
+import { plain, quote } from './cells';
+import { NO_YEAR, fittingOrders, readDays, readYears } from './dates';
 import { readDuration } from './durations';
+import { createFieldReader } from './fields';
 import { Doubt } from './questions';
 import { splitDateTime } from './times';
 
 const DATED_ROLES = ['date', 'start', 'endDate', 'end'];
+
+const holdsTime = (role) => role === 'start' || role === 'end';
 
 /**
  * Reads a table's cells as values. One date can show how all the others are meant, so each row goes
@@ -16,17 +19,28 @@ export function createValueReader({ columns }) {
   const daysByDate = new Map();
   let orders;
 
-  const cellOf = (row, role) => row.cells[columns[role]?.index] ?? '';
+  const fieldsOf = createFieldReader(columns);
 
-  function survey(row) {
-    for (const cell of DATED_ROLES.map((role) => cellOf(row, role)).filter(Boolean)) {
-      const { date } = splitDateTime(cell);
-      if (!daysByDate.has(date)) daysByDate.set(date, readDays(date));
-    }
+  const wantsTime = (role) => holdsTime(role) && Boolean(columns.date);
+
+  function splitField(role, text) {
+    const split = splitDateTime(text);
+    // "13.11" is no time of day under "Date", and "9.3" is no date beside it.
+    if (!holdsTime(role) && !split.date) return { date: plain(text), time: null };
+    return wantsTime(role) && !split.time ? { date: '?', time: null } : split;
   }
 
-  function valuesOf(row, answers) {
-    const text = (role) => cellOf(row, role);
+  function survey(row) {
+    const fields = fieldsOf(row.cells);
+    for (const role of DATED_ROLES.filter((dated) => fields[dated])) {
+      const { date } = splitField(role, fields[role]);
+      if (!daysByDate.has(date)) daysByDate.set(date, readDays(date));
+    }
+    return { ...row, fields };
+  }
+
+  function valuesOf(row, answers, now) {
+    const text = (role) => row.fields[role] ?? '';
 
     function choose(role, kind, readings, id = `${role} ${kind}`) {
       const [first, ...others] = Object.values(readings);
@@ -37,7 +51,7 @@ export function createValueReader({ columns }) {
         kind,
         readings,
         line: row.line,
-        column: columns[role],
+        column: columns[role] ?? columns.duration,
         cell: text(role),
       });
     }
@@ -59,13 +73,16 @@ export function createValueReader({ columns }) {
       /** `{ day, time }`, of which a cell can lack either or both. */
       dateTime(role) {
         if (!text(role)) return {};
-        const { date, time } = splitDateTime(text(role));
+        const { date, time } = splitField(role, text(role));
         if (!date) return { time };
         const days = daysByDate.get(date);
         const day = days.certain ?? chooseDay(role, days);
+        if (day?.year() === NO_YEAR) {
+          return { day: choose(role, 'year', readYears(day, now), 'year'), time };
+        }
         if (day) return { day, time };
-        const wantsTime = !time && columns.date && (role === 'start' || role === 'end');
-        const wanted = wantsTime ? 'a time of day' : 'a date with a day, month and year';
+        const wanted =
+          !time && wantsTime(role) ? 'a time of day' : 'a date with a day, month and year';
         throw new Refusal(`${quote(text(role))} is not ${wanted}.`);
       },
 

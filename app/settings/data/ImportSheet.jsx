@@ -4,6 +4,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
 import { useServices } from '../../../context/services';
 import { planImport } from '../../../utils/csv/plan';
+import { formatDuration } from '../../../utils/format';
 import { useJob } from './job';
 import { PagedGroup } from './PagedGroup';
 import { PreviewSheet } from './PreviewSheet';
@@ -78,6 +79,16 @@ export function ImportSheet({ file, ...sheet }) {
             remarks={[
               { label: 'Skipped lines', count: plan.skipped.length },
               {
+                label: 'Overlapping',
+                detail: 'Added, with the shared time counted once',
+                count: plan.shared.length,
+              },
+              {
+                label: 'No start time',
+                detail: 'Put on their dates, one after another from the morning',
+                count: plan.untimed,
+              },
+              {
                 label: 'Shortened',
                 detail: 'The subject or note is too long, and is cut to fit',
                 count: plan.shortened,
@@ -86,6 +97,19 @@ export function ImportSheet({ file, ...sheet }) {
             whyNothing={whyNothing(preview)}
           />
           <SubjectTicks subjects={preview.subjects} unticked={unticked} onChange={setUnticked} />
+          <PagedGroup
+            title="Counted once"
+            what="overlapping lines"
+            items={plan.shared}
+            renderRow={({ line, cause, sharedMs }) => (
+              <Row
+                key={line}
+                accessible
+                label={`Line ${line}`}
+                detail={`${cause} That takes ${formatDuration(sharedMs)} off it.`}
+              />
+            )}
+          />
           <PagedGroup
             title="Skipped, and why"
             what="skipped lines"

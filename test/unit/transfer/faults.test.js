@@ -6,10 +6,12 @@ import { createRig, fixture, read } from './rig';
 describe('a line that is no session', () => {
   test.each([
     ['31.02.2026,9:00,,30', '“31.02.2026” is not a date with a day, month and year.'],
-    ['13 Nov,9:00,,30', '“13 Nov” is not a date with a day, month and year.'],
+    ['Nov 2026,9:00,,30', '“Nov 2026” is not a date with a day, month and year.'],
     ['2026-11-13,25:00,,30', '“25:00” is not a time of day.'],
-    ['2026-11-13,9:00-10:00,,30', '“9:00-10:00” is not a time of day.'],
-    [',2026-11-13 9:00-10:00,,30', '“2026-11-13 9:00-10:00” is not a time of day.'],
+    ['2026-11-13,9:00-10:00,11:00,', '“9:00-10:00” is not a time of day.'],
+    ['2026-11-13,9.3,,30', '“9.3” is not a time of day.'],
+    ['Weekly total,,,300', 'It is a total.'],
+    ['2026-11-13,Total:,,300', 'It is a total.'],
     ['2026-11-13,9:00 EST,,30', '“9:00 EST” is not a time of day.'],
     [',9:00,,30', 'It has no date.'],
     ['2026-11-13,,,30', 'It has no start time.'],

@@ -40,6 +40,19 @@ describe('the order of day and month', () => {
     expect(starts(await read(dated('26.11.13'), 'yearFirst'))).toEqual(mornings('2026-11-13'));
     expect(starts(await read(dated('26.11.13'), 'dayFirst'))).toEqual(mornings('2013-11-26'));
   });
+
+  test('is not asked where a short year in front would put each row in another year', async () => {
+    expect(starts(await read(dated('13/11/26', '14/11/26', '16/11/26')))).toEqual(
+      mornings('2026-11-13', '2026-11-14', '2026-11-16'),
+    );
+  });
+});
+
+test('asks for the year of dates without one, and follows a log over New Year', async () => {
+  const text = dated('30-Dec', 'Mon 4 Jan');
+  expect((await read(text)).question.title).toBe('Which year are the dates in?');
+  expect(starts(await read(text, 'recent'))).toEqual(mornings('2026-12-30', '2027-01-04'));
+  expect(starts(await read(text, 'earlier'))).toEqual(mornings('2025-12-30', '2026-01-04'));
 });
 
 test.each([

@@ -12,6 +12,10 @@ export const fixture = (name) => readFileSync(`test/fixtures/csv/${name}.csv`, '
 /** "2026-10-19 08:00" in the current time zone, as epoch ms. */
 export const local = (text) => new Date(text.replace(' ', 'T')).getTime();
 
+/** A file of one day, each of whose `rows` is "start,minutes,subject". */
+export const log = (...rows) =>
+  ['Date,Start,Minutes,Subject', ...rows.map((row) => `2026-11-13,${row}`)].join('\n');
+
 /** The real transfer and storage services, with a picker and a share sheet that a test works. */
 export function createRig(store = createMemoryStore()) {
   const clock = createTestClock();

@@ -11,6 +11,7 @@ test.each([
   ...['2026-11-13', '2026/11/13', '20261113', '2026. 11. 13.', '2026年11月13日', '46339'],
   ...['13.11.2026', '13/11/2026', '11/13/2026', '13-11-2026', '１３/１１/２０２６'],
   ...['13 Nov 2026', '13-NOV-26', 'November 13, 2026', 'Friday 13th of November 2026'],
+  ...['Fr., 13.11.2026', '2026.11.13 (금)', '13 Nov ’26', '2026-11-13 00:00:00'],
 ])('reads the date %s', async (date) => {
   const inOwnColumn = await only(`Date;Start;Minutes\n${date};14:00;30`);
   expect(inOwnColumn.from).toBe(local('2026-11-13 14:00'));
@@ -53,6 +54,10 @@ test.each([
   ['Minutes', '1.5 h'],
   ['Duration', '1:30:00'],
   ['Duration', '1h30'],
+  ['Duration', '1:30 h'],
+  ['Duration', '~1h 30m'],
+  ['Hours', '1.500'],
+  ['Actual minutes', '90'],
   ['Duration', '1 hour and 30 mins'],
   ['Duration', 'PT1H30M'],
 ])('reads %s of %s as an hour and a half', async (heading, cell) => {
@@ -72,6 +77,15 @@ test.each([
   ['Date,Start,End,Duration', '2026-11-13,23:00,0:30,1:30', 90],
   ['Date,Start,End,Minutes', '2026-11-13,23:00,0:30,70', 70],
   ['Date,Start,End,Break (min)', '2026-11-13,23:00,0:30,15', 75],
+  ['Date,Time in,Time out,Break', '2026-11-13,2300,0030,-', 90],
+  ['Date,Clock in,Clock out,Total', '2026-11-13,11 PM,12:30,1:15:00', 75],
+  ['Start Date/Time,End Date/Time', '2026-11-13 23:00,2026-11-14 00:30', 90],
+  ['Date,Start,End', '2026-11-13,1/1/1900 23:00,1899-12-30 00:30:00', 90],
+  ['Date,End,Minutes', '2026-11-14 00:00:00,0:30,90', 90],
+  ['Date,Start,End,Hours', '2026-11-13,23:00,0:30,0.0625', 90],
+  ['Date,Start,End,Hours', '2026-11-13,23:00,0:30,-22.5', 90],
+  ['Date,Start,End,Hours', '2026-11-13,23:00,0:30,########', 90],
+  ['Date,Start,End,Duration', '2026-11-13,23:00,0:30,1:30:00 AM', 90],
   ['Date,Start,End,Breaks', '2026-11-13,23:00,0:30,2', 90],
 ])('finds the session under %s in %s', async (headings, cells, minutes) => {
   expect(await only(`${headings}\n${cells}`)).toMatchObject({
@@ -79,4 +93,37 @@ test.each([
     to: local('2026-11-14 00:30'),
     studiedMs: minutes * MINUTE,
   });
+});
+
+test.each([
+  ['9:00', '10:30', '09:00', '10:30'],
+  ['9', '11', '09:00', '11:00'],
+  ['9:00 am', '10:30', '09:00', '10:30'],
+  ['2pm', '4', '14:00', '16:00'],
+  ['2', '4pm', '14:00', '16:00'],
+  ['11', '1pm', '11:00', '13:00'],
+  ['11:30', '1:00', '11:30', '13:00'],
+  ['noon', '1:30', '12:00', '13:30'],
+])('reads %s to %s, in two cells or in one', async (start, end, from, to) => {
+  const range = { from: local(`2026-11-13 ${from}`), to: local(`2026-11-13 ${to}`) };
+  expect(await only(`Date,Start,End\n2026-11-13,${start},${end}`)).toMatchObject(range);
+  for (const dash of ['-', ' – ', ' to ']) {
+    expect(await only(`Date,Time\n2026-11-13,${start}${dash}${end}`)).toMatchObject(range);
+    expect(await only(`Date,Time,Hours\n2026-11-13,${start}${dash}${end},`)).toMatchObject(range);
+  }
+});
+
+test('gives a row the date above it, but not a row of totals', async () => {
+  const { entries, skipped } = await read(
+    'Date,Start,Minutes\n2026-11-13,9:00,30\n,14:00,45\n,,75',
+  );
+  expect(entries.map(({ from }) => from)).toEqual(
+    ['09:00', '14:00'].map((time) => local(`2026-11-13 ${time}`)),
+  );
+  expect(skipped).toEqual([{ line: 4, cause: 'It has no date.' }]);
+});
+
+test('takes the topic for the note where the subject has a column of its own', async () => {
+  const entry = await only('Topic,Subject/Course,Start,Mins\nCells,Biology,2026-11-13 9:00,30');
+  expect(entry).toMatchObject({ subject: 'Biology', note: 'Cells' });
 });

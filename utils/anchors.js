@@ -5,26 +5,18 @@
  * skipped still is "1121", and every other still skipped is "2". Skips at random cost about one
  * character a frame.
  */
+import { lastIndexWhere } from './bisect';
+
 const RADIX = 36;
 
 // Keeps a look-up short, and the last anchor cheap to store again as it grows.
 const MOST_STRIDES = 300;
 
-/** The last of `count` indexes that passes, when all that pass come first. 0 if none does. */
-function lastIndexWhere(count, passes) {
-  let low = 0;
-  let high = count - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (passes(middle)) low = middle;
-    else high = middle - 1;
-  }
-  return low;
-}
+const lastOrFirst = (count, passes) => Math.max(0, lastIndexWhere(count, passes));
 
 /** The session time at which a frame was taken. There must be at least one anchor. */
 export function frameTime(anchors, frameIndex) {
-  const nearest = lastIndexWhere(anchors.length, (index) => anchors[index][0] <= frameIndex);
+  const nearest = lastOrFirst(anchors.length, (index) => anchors[index][0] <= frameIndex);
   const [firstFrame, time, intervalMs, strides] = anchors[nearest];
   const framesOn = frameIndex - firstFrame;
   const spelled = strides.slice(0, framesOn);
@@ -35,7 +27,7 @@ export function frameTime(anchors, frameIndex) {
 
 /** The last frame taken at or before a session time, or 0 if there is none. */
 export const frameAt = (anchors, time, frameCount) =>
-  lastIndexWhere(frameCount, (frameIndex) => frameTime(anchors, frameIndex) <= time);
+  lastOrFirst(frameCount, (frameIndex) => frameTime(anchors, frameIndex) <= time);
 
 /**
  * The anchors of a clip whose last frame is `frameIndex`, taken at `time`. Whatever was noted of

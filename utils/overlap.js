@@ -1,3 +1,4 @@
+import { lastIndexWhere } from './bisect';
 import { toWallTime } from './session';
 
 /** When a session took place by the phone's clock. One that still runs lasts until `now`. */
@@ -21,14 +22,7 @@ export function createOverlapFinder(sessions, now) {
   const lastToEnd = ranges.map((range) => (last = range.to > last.to ? range : last));
 
   return ({ from, to }) => {
-    let low = 0;
-    let high = ranges.length;
-    while (low < high) {
-      const middle = (low + high) >> 1;
-      if (ranges[middle].from < to) low = middle + 1;
-      else high = middle;
-    }
-    const candidate = lastToEnd[low - 1];
+    const candidate = lastToEnd[lastIndexWhere(ranges.length, (at) => ranges[at].from < to)];
     return from < to && candidate?.to > from ? candidate.session : undefined;
   };
 }

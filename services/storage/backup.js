@@ -4,6 +4,7 @@ import { formatNumber } from '../../utils/format';
 import { sumOf } from '../../utils/numbers';
 import { createOverlapFinder, wallRange } from '../../utils/overlap';
 import { Refusal } from '../../utils/refusal';
+import { isFinished } from '../../utils/session';
 import { inSlices, stageOf } from '../../utils/slices';
 import { SIGNATURE, decodeBackup, encodeBackup, encodeEntry, parseEntries } from './backupFile';
 
@@ -66,10 +67,10 @@ export function createBackup({ repository, clock }) {
   return {
     /** The text of a backup. `extra` holds entries and settings to write beside the store's. */
     async write(onProgress, extra = { entries: [] }) {
-      await repository.loadAll();
+      const sessions = (await repository.list()).filter(isFinished);
       const lines = [];
       const add = (entries) => lines.push(...entries.map(encodeEntry));
-      await inSlices(repository.state.getState().sessions, { clock, onProgress }, async (slice) =>
+      await inSlices(sessions, { clock, onProgress }, async (slice) =>
         add(await repository.getEntries(slice)),
       );
       await inSlices(extra.entries, { clock }, add);

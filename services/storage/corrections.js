@@ -1,5 +1,5 @@
 import { HOUR, MAX_SESSION_MS, SECOND } from '../../constants/limits';
-import { formatDate, formatDuration } from '../../utils/format';
+import { formatDate, formatDuration, formatTimeRange } from '../../utils/format';
 import { sumOf } from '../../utils/numbers';
 import { createOverlapFinder, wallRange } from '../../utils/overlap';
 import { Refusal } from '../../utils/refusal';
@@ -18,7 +18,8 @@ export function refuseImpossible({ from, to }, now) {
 }
 
 /** Refuses a stretch of time if one of `sessions` already counts any of it. */
-export function refuseOverlap(range, sessions, now) {
+export function refuseOverlap(range, sessions, { clock, locale }) {
+  const now = clock.now();
   const other = createOverlapFinder(sessions, now)(range);
   if (!other) return;
   if (!isFinished(other)) throw new Refusal('That overlaps the session that is running now.');
@@ -26,8 +27,9 @@ export function refuseOverlap(range, sessions, now) {
   const shared = formatDuration(
     Math.max(SECOND, Math.min(to, range.to) - Math.max(from, range.from)),
   );
+  const when = `${formatDate(from)}, ${formatTimeRange(from, to, locale.uses24HourClock())}`;
   throw new Refusal(
-    `That overlaps another session (${subjectLabel(other.subject)}, ${formatDate(from)}) by ${shared}.`,
+    `That overlaps another session (${subjectLabel(other.subject)}, ${when}) by ${shared}.`,
   );
 }
 
@@ -42,4 +44,11 @@ export function withEnd(session, gaps, endedAt) {
   );
   const changed = { ...session, endedAt, pausedMs, edited: true };
   return { ...changed, studiedMs: studiedTime(changed) };
+}
+
+/** The gap that a kill cut short, if the student says that the session went on until `endedAt`. */
+export function gapCutShort(session, gaps, endedAt) {
+  const gap = gaps[gaps.length - 1];
+  const wasOpen = session.status === 'interrupted' && gap?.endedAt === session.endedAt;
+  return wasOpen && gap.reason !== 'user_pause' && gap.endedAt < endedAt ? gap : null;
 }

@@ -10,7 +10,7 @@ function completed(stored, whole) {
 }
 
 /** Reads and writes sessions together with their lists, as entries: `{ session, gaps, anchors }`. */
-export function createEntryStore({ sessions, gaps, anchors, anchorTail, clock }) {
+export function createEntryStore({ sessions, gaps, anchors, anchorTail, guarded, writes, clock }) {
   function writeLists(entries, choose, onProgress) {
     return inSlices(entries.filter(hasLists), { clock, onProgress }, async (slice) => {
       const editsOf = (kind) =>
@@ -41,7 +41,7 @@ export function createEntryStore({ sessions, gaps, anchors, anchorTail, clock })
         await writeLists(entries, (_, list) => list, stageOf(onProgress, 0, listShare));
       }
       const all = entries.map(({ session }) => session);
-      const saved = await sessions.save(all, stageOf(onProgress, listShare, 1));
+      const saved = await sessions.saveMany(all, stageOf(onProgress, listShare, 1));
       onProgress?.(1);
       return saved;
     },
@@ -49,10 +49,15 @@ export function createEntryStore({ sessions, gaps, anchors, anchorTail, clock })
     /** Puts back the gaps and anchors that the store has lost of these entries. */
     completeLists: (entries, onProgress) => writeLists(entries, completed, onProgress),
 
+    /** The row goes last, so whatever a kill leaves can be deleted again. */
     async delete(id) {
-      await sessions.delete(id);
-      const saved = await Promise.all([gaps, anchors, anchorTail].map(({ save }) => save(id, [])));
-      return saved.every(Boolean);
+      await Promise.all([
+        writes.write([() => guarded.forget(id)]),
+        ...[gaps, anchors, anchorTail].map(({ save }) => save(id, [])),
+        sessions.delete(id),
+      ]);
+      // What a full store refused may fit now.
+      return writes.write([]);
     },
   };
 }

@@ -1,4 +1,3 @@
-import { newId } from '../../utils/session';
 import {
   Anchor,
   FORMAT_VERSION,
@@ -8,6 +7,7 @@ import {
   parseEach,
   parseSettings,
 } from './schema';
+import { createSetAside } from './setAside';
 
 // A key starts with the kind of thing it holds, and its text is `{ version, [kind]: value }`.
 const kindOf = (key) => key.split(':')[0];
@@ -43,11 +43,11 @@ function decode(key, text) {
 export const isWritable = ({ failed, newer }) => !failed && !newer;
 
 /**
- * The only code that touches AsyncStorage. It checks what it reads, tells the student about what it
+ * The app's one way to AsyncStorage. It checks what it reads, tells the student about what it
  * could not, and copies damaged text to a key of its own before anything takes its place.
  */
 export function createGuardedStore({ store, notices, clock }) {
-  const toSetAside = new Map();
+  const setAside = createSetAside({ store, clock });
   const troubledKeys = new Set();
 
   /** For each key its text, null if there is none, or undefined if the read failed. */
@@ -71,7 +71,7 @@ export function createGuardedStore({ store, notices, clock }) {
       const texts = await readTexts(keys);
       return keys.map((key, at) => {
         const reading = decode(key, texts[at]);
-        if (reading.damaged) toSetAside.set(key, texts[at]);
+        if (reading.damaged) setAside.note(key, texts[at]);
         if (reading.damaged || reading.failed) report(key);
         if (reading.newer) report(key, 'history_newer');
         return reading;
@@ -80,11 +80,7 @@ export function createGuardedStore({ store, notices, clock }) {
 
     /** Takes `[key, value]` pairs for keys that were read and are writable. Null removes a key. */
     async write(pairs) {
-      for (const [key] of pairs) {
-        if (!toSetAside.has(key)) continue;
-        await store.multiSet([[`damaged:${key}:${newId(clock.now())}`, toSetAside.get(key)]]);
-        toSetAside.delete(key);
-      }
+      for (const [key] of pairs) await setAside.keep(key);
       const kept = pairs.filter(([, value]) => value !== null);
       const gone = pairs.filter(([, value]) => value === null);
       if (kept.length > 0)
@@ -101,6 +97,8 @@ export function createGuardedStore({ store, notices, clock }) {
       }
     },
 
+    /** Takes a deleted session out of the text that is set aside, now and later. */
+    forget: setAside.forget,
     hadTrouble: () => troubledKeys.size > 0,
   };
 }

@@ -6,7 +6,7 @@ import { isFinished, newSession, studiedTime, toSessionTime } from '../../utils/
 import { inSlices } from '../../utils/slices';
 import { subjectKey } from '../../utils/subjects';
 import { cleanNote, cleanSubject } from '../../utils/text';
-import { refuseImpossible, refuseOverlap, withEnd } from './corrections';
+import { gapCutShort, refuseImpossible, refuseOverlap, withEnd } from './corrections';
 import { VIDEOS_FOLDER, videoPathsOf } from './videoPaths';
 
 const filesOf = (session) => Object.values(videoPathsOf(session));
@@ -30,7 +30,7 @@ function oneAtATime(actions) {
  * What the student does to finished sessions. What cannot be done rejects with a `Refusal`.
  * Changes run one at a time, so a double tap cannot count the same time twice.
  */
-export function createLibrary({ repository, files, clock }) {
+export function createLibrary({ repository, files, clock, locale }) {
   const saveAll = (sessions) => repository.saveMany(sessions.map((session) => ({ session })));
 
   async function getFinished(id) {
@@ -88,14 +88,20 @@ export function createLibrary({ repository, files, clock }) {
       const [{ gaps, partial }] = await repository.getEntries([session]);
       if (partial) throw new Refusal('The pauses of this session could not be read. Try again.');
       // Only the added stretch is checked, so a session can always be made shorter.
-      refuseOverlap({ from: to, to: wallTime }, await repository.list(), clock.now());
-      await update(id, (current) => withEnd(current, gaps, toSessionTime(current, wallTime)));
+      refuseOverlap({ from: to, to: wallTime }, await repository.list(), { clock, locale });
+      const endedAt = toSessionTime(session, wallTime);
+      const gap = gapCutShort(session, gaps, endedAt);
+      // Both change in memory at once, so a screen that sees the new end reads the new gap.
+      await Promise.all([
+        repository.save(withEnd(await getFinished(id), gaps, endedAt)),
+        gap && repository.closeGap(id, gap.id, endedAt),
+      ]);
     },
 
     async addSession({ subject = '', note = '', startedAt, endedAt }) {
       const range = { from: startedAt, to: endedAt };
       refuseImpossible(range, clock.now());
-      refuseOverlap(range, await repository.list(), clock.now());
+      refuseOverlap(range, await repository.list(), { clock, locale });
       const untimed = newSession({
         subject: cleanSubject(subject),
         note: cleanNote(note),

@@ -16,7 +16,7 @@ const standFor = (sessions) => `${sessions.length}:${sessions[0]?.id}`;
  * after a change, once the app is idle and no session runs. Sessions that the store has lost stay
  * in it, and are offered at each launch, until the student calls `restore` or `decline`.
  */
-export function createSafetyCopy({ repository, backup, files, clock, notices }) {
+export function createSafetyCopy({ repository, backup, files, clock, notices, appState }) {
   const queue = createQueue();
   const ledger = createSafetyLedger({ files });
   const unwanted = new Set();
@@ -25,6 +25,7 @@ export function createSafetyCopy({ repository, backup, files, clock, notices }) 
   /** Whether the store is known to have everything in the copy that is still wanted. */
   let storeHasAll = false;
   let changes = 0;
+  let isBehind = false;
   let started = null;
   let cancelRewrite = () => {};
 
@@ -77,14 +78,16 @@ export function createSafetyCopy({ repository, backup, files, clock, notices }) 
     giveWay();
     await files.writeAll(PATH, text);
     if (changes !== changesBefore) return;
+    isBehind = false;
     unwanted.clear();
     copied = storeHasAll ? standFor(sessions) : null;
   }
 
-  /** Work that fails or gives way is done again after the next change or launch. */
+  /** Work that fails or gives way is done again after the next change, return or launch. */
   const inBackground = (work) => queue.run(() => work().then(writeLedger, writeLedger));
 
   function rewriteWhenIdle() {
+    isBehind = true;
     cancelRewrite();
     // The end of a session is itself a change, so no timer has to wait for it.
     if (!isRunning()) cancelRewrite = clock.after(IDLE_MS, () => inBackground(rewrite));
@@ -118,6 +121,7 @@ export function createSafetyCopy({ repository, backup, files, clock, notices }) 
     });
 
   repository.watch(noteChange);
+  appState.subscribe(() => isBehind && noteChange());
 
   return {
     /** Checks the store against the copy, then follows changes. Never rejects. */

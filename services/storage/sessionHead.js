@@ -12,10 +12,10 @@ export function createSessionHead({ guarded, index }) {
   let heldIds = new Set();
   let written = null;
 
-  /** Reads whichever of the two keys has not been read yet. */
+  /** Reads and gives what is still unread of the two keys. `sessions` comes last, so it wins. */
   async function read() {
-    const keys = [HEAD, SPARE].filter((key) => readings[key].failed);
-    if (keys.length === 0) return;
+    const keys = [SPARE, HEAD].filter((key) => readings[key].failed);
+    if (keys.length === 0) return [];
     (await guarded.read(keys)).forEach((reading, position) => {
       const key = keys[position];
       readings[key] = reading;
@@ -25,6 +25,7 @@ export function createSessionHead({ guarded, index }) {
       }
       if (isWritable(reading)) written = null;
     });
+    return keys.flatMap((key) => readings[key].value ?? []);
   }
 
   async function write(sessions) {

@@ -1,6 +1,8 @@
-import { isFinished } from '../../utils/session';
+import { isFinished, toWallTime } from '../../utils/session';
 
-export const newestFirst = (a, b) => b.startedAt - a.startedAt || (a.id < b.id ? 1 : -1);
+/** By the starts that the student sees, since each session has its own clock offset. */
+export const newestFirst = (a, b) =>
+  toWallTime(b, b.startedAt) - toWallTime(a, a.startedAt) || (a.id < b.id ? 1 : -1);
 
 /** Running, or with something left for the next launch to do: an offer to make, a clip to finish. */
 export const isUnfinished = (session) =>

@@ -31,7 +31,7 @@ export function createSessionRepository({ store, notices, clock }) {
   const gaps = createSessionLists(shared, 'gaps');
   const anchors = createSessionLists(shared, 'anchors');
   const anchorTail = createSessionLists(shared, 'anchorTail');
-  const entries = createEntryStore({ sessions, gaps, anchors, anchorTail, clock });
+  const entries = createEntryStore({ ...shared, sessions, gaps, anchors, anchorTail });
 
   let loading = null;
   let loadingAll = null;
@@ -71,13 +71,16 @@ export function createSessionRepository({ store, notices, clock }) {
     /** The running session, if there is one, and then the finished ones. */
     async list() {
       await loadAll();
+      // A restore or an import would take a session that is only unread for one that is missing.
+      if (guarded.hadTrouble()) await sessions.readAgain();
       const running = sessions.unfinished().filter((session) => !isFinished(session));
       return running.concat(state.getState().sessions);
     },
-    save: (session) => sessions.save([session]),
+    save: sessions.save,
     delete: (id) => writes.track(entries.delete(id)),
 
     getEntries: entries.getMany,
+    /** Unlike the other writes, it changes memory a slice at a time. */
     saveMany: (many, onProgress) => writes.track(entries.saveMany(many, onProgress)),
     completeLists: entries.completeLists,
 
@@ -104,7 +107,10 @@ export function createSessionRepository({ store, notices, clock }) {
     /** Takes those of the settings that have not been set on this phone. */
     restoreSettings: settings.restore,
 
-    /** Calls `watcher({ deletedId })` after each change to the finished sessions or the settings. */
+    /**
+     * Calls `watcher({ deletedId })` after each change to the finished sessions or the settings,
+     * and `watcher({ leftOver })` on reading sessions that an earlier run left unfinished.
+     */
     watch: (watcher) => void watchers.add(watcher),
     /** Whether anything could not be read since launch. */
     hadTrouble: guarded.hadTrouble,

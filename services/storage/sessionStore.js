@@ -1,4 +1,5 @@
 import { isFinished } from '../../utils/session';
+import { inSlices } from '../../utils/slices';
 import { createSessionHead } from './sessionHead';
 import { createSessionIndex, isUnfinished, newestFirst } from './sessionIndex';
 import { createSessionPages } from './sessionPages';
@@ -27,8 +28,22 @@ export function createSessionStore({ guarded, writes, state, clock, onChange }) 
   }
 
   async function load() {
-    await head.read();
+    const read = await head.read();
     publish();
+    const leftOver = index.unfinished().filter((session) => read.includes(session));
+    if (leftOver.length > 0) onChange({ leftOver });
+  }
+
+  async function loadPages() {
+    try {
+      for (let slice = 0; await writes.inTurn(pages.readSome); slice += 1) {
+        if (slice === 0) publish();
+        await clock.breathe();
+      }
+    } catch {
+      // The pages could not be listed. The student has been told, and a later write tries again.
+    }
+    state.setState({ sessions: index.finished(), complete: true });
   }
 
   async function writeHead() {
@@ -66,24 +81,31 @@ export function createSessionStore({ guarded, writes, state, clock, onChange }) 
     get: index.get,
     unfinished: index.unfinished,
     load: () => writes.inTurn(load),
+    loadPages,
 
-    async loadPages() {
-      try {
-        for (let slice = 0; await writes.inTurn(pages.readSome); slice += 1) {
-          if (slice === 0) publish();
-          await clock.breathe();
-        }
-      } catch {
-        // The pages could not be listed. The student has been told, and a later write tries again.
-      }
-      state.setState({ sessions: index.finished(), complete: true });
+    /** Tries the keys whose read failed once more. */
+    async readAgain() {
+      await writes.inTurn(load);
+      pages.retryFailed();
+      await loadPages();
     },
 
-    save(sessions, onProgress) {
-      for (const session of sessions) index.change(session.id, session);
+    save(session) {
+      index.change(session.id, session);
       publish();
-      if (sessions.some(isFinished)) onChange();
-      return sessions.every(isUnfinished) ? writes.write([writeHead]) : writeAll(onProgress);
+      if (isFinished(session)) onChange();
+      return isUnfinished(session) ? writes.write([writeHead]) : writeAll();
+    },
+
+    /** Taking them in, showing them and giving them pages are each too long to share a task. */
+    async saveMany(sessions, onProgress) {
+      await inSlices(sessions, { clock }, (slice) => {
+        for (const session of slice) index.change(session.id, session);
+      });
+      publish();
+      if (sessions.length > 0) onChange();
+      await clock.breathe();
+      return writeAll(onProgress);
     },
 
     delete(id) {

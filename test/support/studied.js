@@ -1,6 +1,12 @@
 import { sumOf } from '../../utils/numbers';
 import { newSession, studiedTime } from '../../utils/session';
 
+/** A completed session, with the studied time that its fields come to. */
+export function finishedSession(fields) {
+  const session = newSession({ status: 'completed', ...fields });
+  return { ...session, studiedMs: fields.studiedMs ?? studiedTime(session) };
+}
+
 /**
  * A finished session and its gaps, as the repository saves them. Times are what the phone's
  * clock showed, as anything that `Date` reads, and each of `pauses` is `[from, to]`.
@@ -11,15 +17,14 @@ export function studied(from, to, { pauses = [], clockOffsetMs = 0, ...fields } 
     endedAt: new Date(end) - clockOffsetMs,
   });
   const paused = pauses.map((pause) => span(...pause));
-  const session = newSession({
+  const session = finishedSession({
     ...span(from, to),
-    status: 'completed',
     pausedMs: sumOf(paused, (pause) => pause.endedAt - pause.startedAt),
     clockOffsetMs,
     ...fields,
   });
   return {
-    session: { ...session, studiedMs: studiedTime(session) },
+    session,
     gaps: paused.map((pause, index) => ({
       ...pause,
       id: `${session.id}-${index}`,

@@ -57,6 +57,18 @@ describe('changing an end', () => {
     ]);
   });
 
+  test.each([
+    ['screen_locked', 100],
+    ['user_pause', 60],
+  ])('a %s gap that a kill cut short then lasts until minute %d', async (reason, lastMinute) => {
+    const { repository, library } = await launchWith([]);
+    const killed = sessionNumber(1, { status: 'interrupted', pausedMs: 0 });
+    await repository.saveMany([{ session: killed, gaps: [gapOf(killed, 60, 60, reason)] }]);
+    await library.changeEnd(killed.id, killed.startedAt + 100 * MINUTE);
+    expect(await repository.getGaps(killed.id)).toEqual([gapOf(killed, 60, lastMinute, reason)]);
+    expect((await repository.get(killed.id)).studiedMs).toBe(100 * MINUTE);
+  });
+
   test('the end is by the clock that the student sees, also when it was changed', async () => {
     const { library, repository } = await launchWith([{ ...session, clockOffsetMs: HOUR }]);
     await library.changeEnd(session.id, minute(50) + HOUR);
@@ -74,7 +86,10 @@ describe('changing an end', () => {
     [minute(0), 'The end must be after the start.'],
     [NOW + 1, 'The end cannot be in the future.'],
     [minute(720) + 1, 'A session cannot be longer than 12 hours.'],
-    [minute(190), /overlaps another session \(Organic chemistry, \d Jan 2027\) by 10 min/],
+    [
+      minute(190),
+      /overlaps another session \(Organic chemistry, \d Jan 2027, \d\d:\d\d–\d\d:\d\d\) by 10 min/,
+    ],
     [NaN, 'Give a start and an end.'],
   ])('an end of %p is refused: %s', async (end, reason) => {
     const { library, repository } = await launchWith([sessionNumber(4), session]);

@@ -58,6 +58,34 @@ describe('corrupt text', () => {
     expect(app.shown()).toContain('save_failed');
   });
 
+  test('a deleted session leaves the text that was set aside, and the others stay', async () => {
+    const first = await launchWith(history);
+    const text = await first.backup.write();
+    const second = await first.relaunch((store) => {
+      cutInHalf('sessions')(store);
+      cutInHalf(gapsKey)(store);
+    });
+    await second.backup.restore(await second.backup.preview(text));
+    const app = await second.relaunch();
+    expect(setAside(app)).toHaveLength(2);
+    await app.library.deleteSession(history[0].id);
+    expect(app.keysHolding(history[0].id)).toEqual([]);
+    expect(setAside(app)).toEqual([expect.stringContaining(history[1].id)]);
+  });
+
+  test.each([
+    ['sessions', 5],
+    ['sessions:1', 140],
+    [`gaps:${sessionNumber(5).id}`, 5],
+  ])('a session is not set aside with `%s` by its own deletion', async (key, number) => {
+    const { id } = sessionNumber(number);
+    const spoilFirst = rewrite(key, (text) => text.replace('"startedAt":', '"spoilt":'));
+    const app = await launchWith(history, spoilFirst);
+    await app.library.deleteSession(id);
+    expect(app.keysHolding(id)).toEqual([]);
+    expect(app.keysHolding('spoilt')).toHaveLength(key.startsWith('gaps') ? 0 : 1);
+  });
+
   test('a second damage does not replace what was set aside the first time', async () => {
     const first = await launchWith(history, cutInHalf('sessions'));
     await record(first);
@@ -116,6 +144,25 @@ describe('a failed read', () => {
     await record(app);
     expect(await (await app.relaunch()).repository.list()).toEqual([recorded, ...history]);
   });
+
+  test.each([
+    ['sessions', 'by then', 5],
+    ['sessions', 'at the next launch', 5],
+    ['sessions:1', 'by then', 140],
+  ])(
+    'an older backup replaces nothing in `%s` if that is readable %s',
+    async (key, when, number) => {
+      const { id } = sessionNumber(number);
+      const first = await launchWith(history);
+      const text = await first.backup.write();
+      await first.library.describe(id, { note: 'newer' });
+      const app = await first.relaunch((store) => store.failReads(Infinity, key));
+      await app.repository.loadAll();
+      if (when === 'by then') app.store.heal();
+      await app.backup.restore(await app.backup.preview(text));
+      expect((await (await app.relaunch()).repository.get(id)).note).toBe('newer');
+    },
+  );
 
   test('nothing at all is written while nothing can be read', async () => {
     const app = await launchWith(history, (store) => store.failReads());

@@ -44,6 +44,20 @@ test('deleting removes both copies', async () => {
   expect(app.keysHolding(moved.id)).toEqual([]);
 });
 
+test('a kill at any write of a deletion leaves the row, or nothing of the session', async () => {
+  const { store } = await launchWith(history);
+  const { id } = history[3];
+  const writes = await killAtEveryWrite(
+    store.data,
+    ({ library }) => library.deleteSession(id),
+    async ({ repository, library, keysHolding }) => {
+      if (await repository.get(id)) await library.deleteSession(id);
+      expect(keysHolding(id)).toEqual([]);
+    },
+  );
+  expect(writes).toBeGreaterThan(2);
+});
+
 test('a kill while a page that has outgrown its value is split loses nothing', async () => {
   const { store } = await launchWith(history);
   const longer = history.map((session) => ({ session: { ...session, note: '🙂'.repeat(500) } }));

@@ -204,6 +204,21 @@ describe('what the student deleted', () => {
     expect((await started(app.relaunch())).shown()).toEqual([]);
   });
 
+  test('on a full disk it leaves the copy once the student has made room', async () => {
+    const app = await launchWithCopy();
+    app.files.failWrites(Infinity);
+    await app.library.deleteSession(history[0].id);
+    await app.idle();
+    app.appState.set('background');
+    await app.idle();
+    app.files.failWrites(0);
+    app.appState.set('active');
+    await app.idle();
+    expect(await idsInCopy(app)).toEqual(idsOf(history.slice(1)));
+    app.appState.set('background');
+    expect(app.clock.pending()).toBe(0);
+  });
+
   test('it is not offered back after a kill before the copy was written', async () => {
     const app = await launchWithCopy();
     await app.library.deleteSession(history[0].id);

@@ -5,10 +5,11 @@ import { createLibrary } from '../../../services/storage/library';
 import { createSafetyCopy } from '../../../services/storage/safetyCopy';
 import { createSessionRepository } from '../../../services/storage/sessionRepository';
 import { videoPathsOf } from '../../../services/storage/videoPaths';
-import { newSession } from '../../../utils/session';
+import { createTestAppState } from '../../standins/appState';
 import { createTestClock } from '../../standins/clock';
 import { createMemoryFiles } from '../../standins/files';
 import { createMemoryStore } from '../../standins/store';
+import { finishedSession } from '../../support/studied';
 
 export const NOW = Date.UTC(2027, 0, 7, 9);
 
@@ -16,15 +17,13 @@ export const NOW = Date.UTC(2027, 0, 7, 9);
 export function sessionNumber(number, fields) {
   const id = `session-${String(number).padStart(9, '0')}`;
   const startedAt = NOW - number * 3 * HOUR;
-  return newSession({
+  return finishedSession({
     id,
     subject: ['Maths', 'Organic chemistry', '한국사'][Math.abs(number) % 3],
     startedAt,
     endedAt: startedAt + HOUR,
     lastAliveAt: startedAt + HOUR,
     pausedMs: 10 * MINUTE,
-    studiedMs: 50 * MINUTE,
-    status: 'completed',
     videoEnabled: true,
     frameCount: 750,
     videoBytes: 10_800_000,
@@ -67,7 +66,8 @@ export async function launch({
   files = createMemoryFiles(),
   clock = createTestClock(NOW),
 } = {}) {
-  const app = { store, files, clock, notices: createNotices() };
+  const app = { store, files, clock, notices: createNotices(), appState: createTestAppState() };
+  app.locale = { uses24HourClock: () => true };
   app.repository = createSessionRepository(app);
   app.library = createLibrary(app);
   app.backup = createBackup(app);

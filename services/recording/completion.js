@@ -1,7 +1,7 @@
 import { clipSeconds } from '../../utils/estimate';
 import { videoPathsOf } from '../storage/videoPaths';
 import { learnFrameSize } from './sizeEstimate';
-import { completed } from './transitions';
+import { completed, deadlineOf } from './transitions';
 
 const NO_CLIP = { videoPath: null, thumbnailPath: null, videoBytes: 0, videoDurationSec: 0 };
 
@@ -37,7 +37,8 @@ export async function closeClip(session, finish) {
 }
 
 /** The last step of a session that was ended, given what `closeClip` resolved to. */
-export function complete(repository, session, { clip, fields }) {
+export function complete({ repository, notices }, session, { clip, fields }) {
   repository.save(completed({ ...session, ...fields }));
   if (clip) learnFrameSize(repository, clip);
+  if (session.endedAt === deadlineOf(session)) notices.show('auto_ended');
 }

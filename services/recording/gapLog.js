@@ -18,16 +18,16 @@ const DIALOG_CLOSING_MS = SECOND;
 
 const isLockOrCall = (reason) => reason === 'screen_locked' || reason === 'call';
 const isAway = (reason) => isLockOrCall(reason) || reason === 'background';
-const isCameraFault = (reason) => reason === 'camera_in_use' || reason === 'camera_error';
 
 /** Whether `reason`, heard at `at`, is what the open gap was about from its start. */
 function corrects(gap, reason, at) {
   const age = at - gap.startedAt;
   if (age === 0) return true;
   if (gap.reason === 'background') return isLockOrCall(reason) && age <= LATE_SIGNAL_MS;
+  if (gap.reason === 'camera_in_use') return reason === 'call' && age <= LEAVING_MS;
+  if (gap.reason !== 'camera_error') return false;
   // That another app has the camera may show only at a retry.
-  if (gap.reason === 'camera_error' && reason === 'camera_in_use') return true;
-  return isCameraFault(gap.reason) && isAway(reason) && age <= LEAVING_MS;
+  return reason === 'camera_in_use' || (isAway(reason) && age <= LEAVING_MS);
 }
 
 /** Whether a gap that ends `at` is only the last moment of the absence before it. */
@@ -36,6 +36,10 @@ function isTailOf(before, gap, at) {
   const follows = before?.endedAt === gap.startedAt;
   return follows && isAway(before.reason) && isAway(gap.reason) && at - gap.startedAt <= longestMs;
 }
+
+/** Whether the cause of a gap that ends `at` was over before the pause ahead of it was. */
+const endedInPause = (before, gap, at) =>
+  before?.reason === 'user_pause' && before.endedAt === at && !isAway(gap.reason);
 
 /** One session's gaps: in order, never overlapping, only the last open, and stored at once. */
 export function createGapLog(repository, session, storedGaps) {
@@ -66,12 +70,13 @@ export function createGapLog(repository, session, storedGaps) {
 
   function close(gap, at) {
     const before = gaps[gaps.length - 2];
+    const wasDialog = gap.reason === 'background' && at - session.startedAt < DIALOG_CLOSING_MS;
     if (isTailOf(before, gap, at)) {
       const reason = isLockOrCall(before.reason) ? before.reason : gap.reason;
       dropLast();
       put({ ...before, reason });
       close(last(), at);
-    } else if (gap.reason === 'background' && at - session.startedAt < DIALOG_CLOSING_MS) {
+    } else if (wasDialog || endedInPause(before, gap, at)) {
       dropLast();
     } else {
       endGap(gap, at);

@@ -67,17 +67,21 @@ export function createRecorder(services) {
     }
   }
 
+  const recover = (sessions) => recovery.recoverAll(sessions).then(publishOffer);
+
+  function launch() {
+    // Sessions that cannot be read now are recovered as soon as they can be.
+    repository.watch(({ leftOver }) => {
+      if (leftOver) launching = launching.then(() => recover(leftOver));
+    });
+    return recover(repository.unfinished().filter(({ id }) => id !== state.getState().session?.id));
+  }
+
   return {
     state,
 
     /** Call once the repository has loaded. Start need not wait for it. */
-    launch() {
-      const leftOver = repository
-        .unfinished()
-        .filter(({ id }) => id !== state.getState().session?.id);
-      launching ??= recovery.recoverAll(leftOver).then(publishOffer);
-      return launching;
-    },
+    launch: () => (launching ??= launch()),
 
     /** Takes `{ subject, camera, videoEnabled, clockInClip }`. The clock runs on return. */
     start(choices) {

@@ -1,9 +1,10 @@
 import { frameTime } from '../../utils/anchors';
+import { createOverlapFinder, wallRange } from '../../utils/overlap';
 import { isFinished, toSessionTime } from '../../utils/session';
 import { createAnchorLog, loadAnchors } from './anchorLog';
 import { closeClip, complete } from './completion';
 import { createGapLog } from './gapLog';
-import { deadlineOf, interrupted, revived } from './transitions';
+import { deadlineOf, interrupted, revived, stopped } from './transitions';
 
 /** The latest moment at which the app is known to have been running. */
 function lastSignOfLife(session, gaps, anchors) {
@@ -19,7 +20,8 @@ function lastSignOfLife(session, gaps, anchors) {
 }
 
 /** Deals with the sessions that an earlier run of the app left unfinished. */
-export function createRecovery({ repository, timelapse, clock }) {
+export function createRecovery(services) {
+  const { repository, timelapse, clock } = services;
   const recoverClip = (session) => closeClip(session, () => timelapse.recover(session.videoPath));
 
   // The session is saved last, so a recovery that is itself killed starts over from the same facts.
@@ -29,14 +31,13 @@ export function createRecovery({ repository, timelapse, clock }) {
     const anchors = await loadAnchors(repository, session.id);
     const withClip = { ...session, ...outcome.fields };
     const wasEnded = session.status === 'finalizing';
-    const ended = wasEnded
-      ? withClip
-      : interrupted(withClip, lastSignOfLife(withClip, gaps, anchors));
+    const endedAt = session.endedAt ?? lastSignOfLife(withClip, gaps, anchors);
+    const ended = (wasEnded ? stopped : interrupted)(withClip, endedAt);
 
     createGapLog(repository, session, gaps).set(null, ended.endedAt);
     await createAnchorLog(repository, session, anchors).seal();
     await repository.settled();
-    if (wasEnded) complete(repository, ended, outcome);
+    if (wasEnded) complete(services, ended, outcome);
     else repository.save(ended);
   }
 
@@ -50,10 +51,10 @@ export function createRecovery({ repository, timelapse, clock }) {
   function canContinue(session) {
     const now = clock.now();
     const isInTime = Math.max(toSessionTime(session, now), session.endedAt) < deadlineOf(session);
-    // Continuing counts the time away, so a session begun since would be counted twice.
-    const isLater = ({ startedAt }) => session.startedAt < startedAt && startedAt <= now;
-    const { sessions } = repository.state.getState();
-    return isInTime && !sessions.some(isLater) && repository.unfinished().every(isFinished);
+    // Continuing counts the time away, so no other session may have counted any of it.
+    const away = { from: wallRange(session).to, to: now };
+    const isCounted = createOverlapFinder(repository.state.getState().sessions)(away);
+    return isInTime && !isCounted && repository.unfinished().every(isFinished);
   }
 
   return {

@@ -16,7 +16,7 @@ import { deadlineOf, paused, resumed, stopped } from './transitions';
  * `publish` is handed the recorder's live state, and `onDeadline` is asked to end the run at 12 h.
  */
 export function createRun(services, stored, { publish, onDeadline }) {
-  const { clock, repository, signals, appState, display, notices } = services;
+  const { clock, repository, signals, appState, display } = services;
   let { session } = stored;
   let cancelTimer = null;
   let subscriptions = [];
@@ -76,7 +76,8 @@ export function createRun(services, stored, { publish, onDeadline }) {
 
   function onSignal(signal) {
     conditions.hearSignal(signal);
-    step(conditions.isInFront() ? time.now() : time.fromMonotonic(signal.at));
+    if (!conditions.isInFront()) step(time.fromMonotonic(signal.at));
+    else step(signal.kind === 'camera_taken' && signal.on ? frames.lostAt() : time.now());
   }
 
   function onAppState(next) {
@@ -111,8 +112,7 @@ export function createRun(services, stored, { publish, onDeadline }) {
       await frames.stop();
       subscriptions.forEach((unsubscribe) => unsubscribe());
       publish({ wantsCamera: false });
-      complete(repository, session, await clip.close());
-      if (session.endedAt === deadlineOf(session)) notices.show('auto_ended');
+      complete(services, session, await clip.close());
       return session;
     },
     studiedNow: () => studiedTime(session, Math.min(time.now(), deadlineOf(session))),

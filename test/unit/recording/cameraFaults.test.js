@@ -125,6 +125,27 @@ test("a retry's frame ends the gap even when Pause comes before it is written", 
   ]);
 });
 
+test.each([
+  ['cannot start', 'camera_error', ({ camera }) => camera.fail()],
+  ['is heard to be taken', 'camera_in_use', ({ signals }) => signals.send('camera_taken')],
+])(
+  'when the camera %s after a return, its gap begins as the last ends',
+  async (_, reason, fail) => {
+    const phone = await startPhone({ intervalSec: 30 });
+    await phone.wait(10 * SECOND);
+    phone.leave();
+    await phone.wait(25 * SECOND);
+    phone.comeBack();
+    await phone.wait(0.3 * SECOND);
+    fail(phone);
+    await phone.wait(30 * SECOND);
+    expect(await gapsOf(phone)).toEqual([
+      ['background', 10, 35],
+      [reason, 35, null],
+    ]);
+  },
+);
+
 test('the first frame waits for a view that is slow to get ready', async () => {
   const phone = await launchPhone();
   phone.view.mounting = 'hangs';

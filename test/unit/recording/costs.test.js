@@ -1,5 +1,5 @@
 import { HOUR, MB, MINUTE, SECOND } from '../../../constants/limits';
-import { oldSessions } from './oldSessions';
+import { historyOf } from '../storage/storage';
 import { launchPhone, startPhone } from './phone';
 
 test.each([
@@ -65,7 +65,7 @@ test('idle there is no timer or listener, and in the background no timer, camera
 
 test('2 h with 10,000 sessions stored writes under 5 MB, and leaves no still behind', async () => {
   const phone = await launchPhone();
-  await phone.repository.saveMany(oldSessions(10_000).map((session) => ({ session })));
+  await phone.repository.saveMany(historyOf(10_000).map((session) => ({ session })));
   await phone.killAndLaunch();
   await phone.start();
   await phone.wait(2 * HOUR - 1);

@@ -46,12 +46,11 @@ async function changeClock(world, ms) {
 }
 
 async function kill({ phone, model }, [downMs, wantsToContinue]) {
-  const canContinue = model.kill({ downMs, wantsToContinue });
   await phone.killAndLaunch(downMs);
-  assert.equal(phone.state().interrupted?.canContinue, canContinue);
-  await phone.recorder[
-    canContinue && wantsToContinue ? 'continueInterrupted' : 'keepInterrupted'
-  ]();
+  const canContinue = phone.state().interrupted?.canContinue;
+  const continues = canContinue && wantsToContinue;
+  assert.ok(model.kill({ downMs, continues }).includes(canContinue), 'the offer is right');
+  await phone.recorder[continues ? 'continueInterrupted' : 'keepInterrupted']();
 }
 
 const signal = ({ phone, model }, [kind, on]) =>

@@ -1,8 +1,8 @@
 import { MINUTE, SECOND } from '../../../constants/limits';
 import { createBackup } from '../../../services/storage/backup';
 import { createSafetyCopy } from '../../../services/storage/safetyCopy';
+import { historyOf } from '../storage/storage';
 import { anchorTimesOf, gapsOf, isClipFinished, shutterTimesOf } from './inspect';
-import { oldSessions } from './oldSessions';
 import { launchPhone } from './phone';
 
 const INTERVAL_MS = 4 * SECOND;
@@ -75,7 +75,7 @@ async function killAtEveryWrite({ prepare, doom, steps, check }) {
 /** A phone whose next finished session pushes an old one onto a page. */
 async function phoneWithHistory() {
   const phone = await launchPhone();
-  await phone.repository.saveMany(oldSessions(20).map((session) => ({ session })));
+  await phone.repository.saveMany(historyOf(20).map((session) => ({ session })));
   return phone;
 }
 
@@ -87,7 +87,7 @@ async function describeNewest(phone) {
 
 async function expectWhole(phone, shown) {
   const sessions = await phone.repository.list();
-  expect(sessions.slice(-20)).toEqual(oldSessions(20));
+  expect(sessions.slice(-20)).toEqual(historyOf(20));
   expect(phone.shownNotices()).toEqual([]);
   if (sessions.length === 20) {
     expect([shown.studiedMs, await phone.files.list('videos')]).toEqual([0, []]);
@@ -159,7 +159,7 @@ test('a store write torn anywhere in a session costs no clip and, with the safet
   async function check(phone, shown) {
     await (await startSafetyCopy(phone)).restore();
     expect((await phone.repository.list()).slice(-20).map(({ id }) => id)).toEqual(
-      oldSessions(20).map(({ id }) => id),
+      historyOf(20).map(({ id }) => id),
     );
     const clip = (await phone.files.list('videos')).find(({ path }) => path.endsWith('.mp4'));
     const recovered = clip && (await phone.timelapse.recover(clip.path));

@@ -18,7 +18,8 @@ export function createModel() {
 
   function finish(status, earliestEnd, latestEnd = earliestEnd) {
     const [least, most] = [studiedBy(earliestEnd), studiedBy(latestEnd)];
-    sessions.push({ ...running, status, least, most });
+    const shown = { from: running.startedAt + clockShift, to: latestEnd + clockShift };
+    sessions.push({ ...running, status, least, most, shown });
     running = null;
   }
 
@@ -35,7 +36,6 @@ export function createModel() {
     start() {
       running ??= {
         startedAt: now,
-        shownStart: now + clockShift,
         limit: now + MAX_SESSION_MS,
         stretches: [[now, Infinity]],
       };
@@ -63,18 +63,21 @@ export function createModel() {
       now += ms;
       if (leftAt === null) checkLimit();
     },
-    /** Returns whether the session could be continued. A kill in front may cost 30 s. */
-    kill({ downMs, wantsToContinue }) {
+    /** Returns the right answers to whether it can be continued. A kill in front may cost 30 s. */
+    kill({ downMs, continues }) {
       const lastAlive = leftAt === null ? [now - 30 * SECOND, now] : [leftAt];
       leftAt = null;
       now += downMs;
-      if (!running) return undefined;
-      const seemsLater = ({ shownStart }) =>
-        running.shownStart < shownStart && shownStart <= now + clockShift;
-      const canContinue = now < running.limit && !sessions.some(seemsLater);
-      if (canContinue && wantsToContinue) model.resume();
+      if (!running) return [undefined];
+      const isInTime = now < running.limit;
+      const awayFrom = Math.max(running.startedAt, lastAlive[0]) + clockShift;
+      // Only a clock that was set back can put an earlier session into the time away.
+      const mayClash = sessions.some(
+        ({ shown }) => shown.from < now + clockShift && shown.to > awayFrom,
+      );
+      if (continues) model.resume();
       else finish('interrupted', ...lastAlive);
-      return canContinue;
+      return mayClash ? [isInTime, false] : [isInTime];
     },
   };
   return model;

@@ -1,6 +1,6 @@
 import { HOUR, MINUTE, SECOND } from '../../../constants/limits';
+import { historyOf } from '../storage/storage';
 import { anchorTimesOf, gapsOf, isClipFinished, shutterTimesOf } from './inspect';
-import { oldSessions } from './oldSessions';
 import { startPhone } from './phone';
 
 describe('a killed session', () => {
@@ -103,6 +103,26 @@ describe('a killed session', () => {
     expect(await isClipFinished(phone)).toBe(true);
     expect(phone.state().interrupted).toBeNull();
   });
+
+  test('that was being finished at 12 h still gets its notice', async () => {
+    const phone = await startPhone();
+    phone.leave('lock');
+    await phone.wait(15 * HOUR);
+    phone.store.killAtWrite(2);
+    phone.comeBack();
+    await phone.killAndLaunch();
+    expect(phone.history()).toMatchObject([{ status: 'completed', studiedMs: 12 * HOUR }]);
+    expect(phone.shownNotices()).toEqual(['auto_ended']);
+  });
+
+  test('that was being finished and has lost its end is ended at its last frame', async () => {
+    const phone = await startPhone();
+    await phone.wait(10 * SECOND);
+    await phone.repository.save({ ...phone.state().session, status: 'finalizing' });
+    await phone.killAndLaunch();
+    await phone.killAndLaunch();
+    expect(phone.history()).toMatchObject([{ status: 'completed', studiedMs: 8 * SECOND }]);
+  });
 });
 
 describe('the offer', () => {
@@ -148,6 +168,34 @@ describe('the offer', () => {
     expect((await phone.end()).studiedMs).toBe(2 * MINUTE);
   });
 
+  test('to continue stands when the clock was set back in the session before', async () => {
+    const phone = await startPhone({ subject: 'Before' });
+    phone.clock.shift(-HOUR);
+    await phone.wait(MINUTE);
+    await phone.end();
+    await phone.start();
+    phone.leave('lock');
+    await phone.killAndLaunch(90 * MINUTE);
+    expect(phone.state().interrupted.canContinue).toBe(true);
+    expect(phone.history()).toMatchObject([{ subject: 'Maths' }, { subject: 'Before' }]);
+  });
+
+  test('is made as soon as a session that was unreadable at launch is read', async () => {
+    const phone = await startPhone();
+    await phone.wait(MINUTE);
+    phone.kill();
+    phone.store.failReads(Infinity, 'sessions');
+    await phone.launch();
+    expect(phone.state().interrupted).toBeNull();
+    phone.store.heal();
+    await phone.repository.save(historyOf(1)[0]);
+    await phone.recorder.settled();
+    expect(phone.state().interrupted).toMatchObject({
+      session: { status: 'interrupted', studiedMs: MINUTE, frameCount: 16 },
+      canContinue: true,
+    });
+  });
+
   test('to continue keeps the clip of a session that then ends before another frame', async () => {
     const phone = await interruptedPhone();
     await phone.recorder.continueInterrupted();
@@ -163,6 +211,7 @@ describe('the offer', () => {
     phone.recorder.launch();
     await phone.start({ subject: 'Later' });
     expect(phone.state()).toMatchObject({ frameCount: 1, interrupted: { canContinue: false } });
+    await phone.wait(MINUTE);
     await phone.end();
     await phone.killAndLaunch();
     expect(phone.state().interrupted).toMatchObject({
@@ -174,7 +223,7 @@ describe('the offer', () => {
 
 test('a session recorded after `sessions` was cut in half overwrites nothing', async () => {
   const phone = await startPhone();
-  await phone.repository.saveMany(oldSessions(50).map((session) => ({ session })));
+  await phone.repository.saveMany(historyOf(50).map((session) => ({ session })));
   const { videoPath, videoBytes } = await phone.end();
   const text = phone.store.data.get('sessions');
   const half = text.slice(0, text.length / 2);
@@ -188,7 +237,7 @@ test('a session recorded after `sessions` was cut in half overwrites nothing', a
 
   const [newest, ...older] = await phone.repository.list();
   expect(newest.subject).toBe('Afterwards');
-  expect(older).toEqual(expect.arrayContaining(oldSessions(50).slice(19)));
+  expect(older).toEqual(expect.arrayContaining(historyOf(50).slice(19)));
   expect([...phone.store.data.values()]).toContain(half);
   expect(await phone.files.size(videoPath)).toBe(videoBytes);
 });

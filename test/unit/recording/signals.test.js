@@ -49,6 +49,10 @@ const SEQUENCES = {
     'camera_in_use 10 132',
   ],
   'a camera taken briefly': ['10 +camera_taken 15 -camera_taken', 'camera_in_use 10 25'],
+  'a camera taken just before a lock': [
+    '10 +camera_taken 1 background +lock -camera_taken 59 -lock active',
+    'camera_in_use 10 11, screen_locked 11 70',
+  ],
   'a camera taken by a video call': ['10 +call +camera_taken 1 -camera_taken -call', 'call 10 11'],
   'an interruption between two frames': ['9 +camera_interrupted 1 -camera_interrupted', ''],
   'heat that outlasts a lock': [

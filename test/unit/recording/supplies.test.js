@@ -24,6 +24,37 @@ describe('storage', () => {
     expect(await shutterTimesOf(phone)).toEqual([0, 4, 8, 28, 32]);
   });
 
+  test.each([
+    ['freed during a pause opens no gap after it', 500, []],
+    ['still short after a pause opens a gap at once', 70, [['low_storage', 45, null]]],
+  ])('space that is %s', async (_, megabytes, gapsAfter) => {
+    const phone = await startPhone({ intervalSec: 30 });
+    phone.files.setFreeBytes(0);
+    await phone.wait(35 * SECOND);
+    phone.recorder.pause();
+    phone.files.setFreeBytes(megabytes * MB);
+    await phone.wait(10 * SECOND);
+    phone.recorder.resume();
+    await phone.wait(20 * SECOND);
+    const gapsBefore = [
+      ['low_storage', 30, 35],
+      ['user_pause', 35, 45],
+    ];
+    expect(await gapsOf(phone)).toEqual([...gapsBefore, ...gapsAfter]);
+  });
+
+  test('space that is freed in another app closes the gap on return', async () => {
+    const phone = await startPhone({ intervalSec: 30 });
+    phone.files.setFreeBytes(0);
+    await phone.wait(35 * SECOND);
+    phone.leave();
+    phone.files.setFreeBytes(500 * MB);
+    await phone.wait(MINUTE);
+    phone.comeBack();
+    await phone.recorder.settled();
+    expect(await gapsOf(phone)).toEqual([['low_storage', 30, 95]]);
+  });
+
   test('after End on a full disk the clip plays, and the time is saved once it can be', async () => {
     const phone = await startPhone();
     await phone.wait(MINUTE);

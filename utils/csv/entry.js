@@ -6,7 +6,7 @@ import { cleanNote, cleanSubject } from '../text';
 import { readTiming } from './timing';
 
 const TOTAL =
-  /^((sub|grand|day|daily|week|weekly|month|monthly)[ -]?)?(totals?|sum|average)( (for|of) .*| hours| minutes| time)?:?$/i;
+  /^((sub|grand|day|daily|week|weekly|month|monthly)[ -]?)?(totals?|sum|average)( for .*| hours| minutes| time)?:?$/i;
 
 function checkShape({ cells, fault }, { titles, delimiter }) {
   if (fault) throw new Refusal(fault);

@@ -7,6 +7,8 @@ const WORDS = ['subject', 'note'];
 /** Gives a function that turns each row's cells, from the top row down, into its text by role. */
 export function createFieldReader(columns) {
   const roles = Object.entries(columns);
+  const { name, unit } = columns.duration ?? {};
+  const holder = name === 'time' && !unit && !columns.start ? 'duration' : 'start';
   let dateAbove = '';
 
   return (cells) => {
@@ -16,8 +18,7 @@ export function createFieldReader(columns) {
       fields[role] = NOTHING.test(cell) && !WORDS.includes(role) ? '' : cell;
     }
 
-    // "9:00–10:30" is a start and an end, be it under "Start" or under "Time".
-    const holder = fields.start ? 'start' : 'duration';
+    // "9:00–10:30" is a start and an end under "Start" or "Time". "10-15" under "Minutes" is not.
     const range = !fields.end && fields[holder] && splitRange(fields[holder]);
     if (range) Object.assign(fields, { [holder]: '' }, range);
 

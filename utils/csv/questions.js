@@ -1,5 +1,5 @@
-import { MINUTE, SECOND } from '../../constants/limits';
-import { formatDate, formatDuration } from '../format';
+import { HOUR, MINUTE, SECOND } from '../../constants/limits';
+import { formatClock, formatDate, formatDuration } from '../format';
 import { quote } from './cells';
 
 function spellDuration(ms) {
@@ -17,6 +17,11 @@ const KINDS = {
     title: 'Which year are the dates in?',
     labels: { recent: 'The last twelve months', earlier: 'The twelve months before' },
     spell: formatDate,
+  },
+  half: {
+    title: 'Afternoon or early morning?',
+    labels: { afternoon: 'Afternoon', morning: 'Early morning' },
+    spell: ({ hours, minutes }) => formatClock(hours * HOUR + minutes * MINUTE).slice(0, 5),
   },
   unit: {
     title: 'Minutes, hours or seconds?',

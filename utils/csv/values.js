@@ -8,6 +8,9 @@ import { splitDateTime } from './times';
 
 const DATED_ROLES = ['date', 'start', 'endDate', 'end'];
 
+// Few sessions start this early, so such an hour may well be in the afternoon.
+const LAST_SMALL_HOUR = 6;
+
 const holdsTime = (role) => role === 'start' || role === 'end';
 
 /**
@@ -18,6 +21,7 @@ const holdsTime = (role) => role === 'start' || role === 'end';
 export function createValueReader({ columns }) {
   const daysByDate = new Map();
   let orders;
+  let uses24Hours = false;
 
   const fieldsOf = createFieldReader(columns);
 
@@ -33,7 +37,8 @@ export function createValueReader({ columns }) {
   function survey(row) {
     const fields = fieldsOf(row.cells);
     for (const role of DATED_ROLES.filter((dated) => fields[dated])) {
-      const { date } = splitField(role, fields[role]);
+      const { date, time } = splitField(role, fields[role]);
+      if (time && holdsTime(role) && !time.half && !time.eitherHalf) uses24Hours = true;
       if (!daysByDate.has(date)) daysByDate.set(date, readDays(date));
     }
     return { ...row, fields };
@@ -67,6 +72,13 @@ export function createValueReader({ columns }) {
       return choose(role, 'order', Object.fromEntries(fitting), 'order');
     }
 
+    function chooseHalf(time) {
+      const isOpen = time?.eitherHalf && time.hours <= LAST_SMALL_HOUR && !uses24Hours;
+      if (!isOpen || splitDateTime(text('end')).time?.half) return time;
+      const afternoon = { ...time, hours: time.hours + 12, half: 'p', eitherHalf: false };
+      return choose('start', 'half', { afternoon, morning: time });
+    }
+
     return {
       text,
 
@@ -74,7 +86,7 @@ export function createValueReader({ columns }) {
       dateTime(role) {
         if (!text(role)) return {};
         const { date, time } = splitField(role, text(role));
-        if (!date) return { time };
+        if (!date) return { time: role === 'start' ? chooseHalf(time) : time };
         const days = daysByDate.get(date);
         const day = days.certain ?? chooseDay(role, days);
         if (day?.year() === NO_YEAR) {

@@ -130,7 +130,7 @@ describe('on the night that the clocks go back', () => {
 
   test('tells from the duration which 02:10 a row ends at', async () => {
     const { entries } = await inBerlin(() =>
-      read('Date,Start,End,Minutes\n2026-10-25,1:30,2:10,100'),
+      read('Date,Start,End,Minutes\n2026-10-25,01:30,02:10,100'),
     );
     expect(entries).toMatchObject([
       { to: firstHalfPastTwo + 40 * MINUTE, studiedMs: 100 * MINUTE },

@@ -48,6 +48,19 @@ describe('the order of day and month', () => {
   });
 });
 
+test('asks whether small hours are in the afternoon, unless a row shows a 24-hour clock', async () => {
+  const text = 'Date,Start,End\n2026-11-13,9:00,10:00\n2026-11-13,2:00,3:30';
+  expect((await read(text)).question.options).toMatchObject([
+    { example: '14:00' },
+    { example: '02:00' },
+  ]);
+  expect((await read(text, 'afternoon')).entries[1]).toMatchObject({
+    from: local('2026-11-13 14:00'),
+    to: local('2026-11-13 15:30'),
+  });
+  expect(starts(await read(`${text}\n2026-11-14,13:00,14:00`))[0]).toBe(local('2026-11-13 02:00'));
+});
+
 test('asks for the year of dates without one, and follows a log over New Year', async () => {
   const text = dated('30-Dec', 'Mon 4 Jan');
   expect((await read(text)).question.title).toBe('Which year are the dates in?');

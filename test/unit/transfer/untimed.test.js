@@ -31,6 +31,7 @@ test.each([
   ['2026-11-13,Daily total,600', 'It is a total.'],
   [',Art,600', 'It has no date.'],
   ['2026-11-13,Law,', 'It has no duration.'],
+  ['2026-11-13,Law,10-15', '“10-15” is not a duration.'],
   ['2026-11-13,Law,400', 'It has no start time, and its day has no room left for it.'],
   ['2031-11-13,Law,30', 'It ends in the future, on 13 Nov 2031.'],
 ])('skips %s', async (line, cause) => {

@@ -1,7 +1,8 @@
 import { HOUR, MINUTE } from '../../constants/limits';
 import { studied } from '../support/studied';
 import { expect, test } from './support/app';
-import { tapAt } from './support/gestures';
+import { drag, tapAt } from './support/gestures';
+import { openHistory } from './support/history';
 
 // The tests' phone is in London, which keeps UTC in winter. Today is Thursday, 7 January.
 const LOG = [
@@ -13,13 +14,6 @@ const LOG = [
   studied('2027-01-03T10:00Z', '2027-01-03T12:00Z', { subject: 'biology' }),
   studied('2026-06-15T10:00Z', '2026-06-15T13:00Z', { subject: 'French' }),
 ];
-
-async function openHistory({ app, page }, entries = LOG) {
-  await app.open();
-  await page.evaluate((given) => window.deskreel.services.repository.saveMany(given), entries);
-  await app.relaunch();
-  await app.tab('History');
-}
 
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
@@ -34,11 +28,15 @@ test('History shows today, the streak and the grid, where a tap lists a day', as
   app,
   page,
 }) => {
-  await openHistory({ app, page });
+  await openHistory({ app, page }, LOG);
   await expect(app.id('day-total')).toHaveText('45 min');
   await expect(app.id('streak')).toHaveText('3 days');
   await expect(app.id('activity-grid')).toHaveAccessibleName(/7 January: 3 h 40 min on 4 days/);
   await expect(app.id('history-row').first()).toBeInViewport({ ratio: 1 });
+
+  await drag(app.id('activity-grid'), 0.2, 0.7);
+  await app.settled();
+  await expect(app.button('Show all days')).toBeHidden();
 
   await tapThisWeek(app, 1);
   await expect(app.id('day-total')).toHaveText('20 min');
@@ -57,7 +55,7 @@ test('History shows today, the streak and the grid, where a tap lists a day', as
 });
 
 test('buttons reach an earlier month’s day without touching the grid', async ({ app, page }) => {
-  await openHistory({ app, page });
+  await openHistory({ app, page }, LOG);
   await expect(app.text('Aug – Jan')).toBeVisible();
   await expect(app.button('Next months')).toBeDisabled();
   await app.press('Previous months');
@@ -80,7 +78,7 @@ test('Progress gives weeks, months, years and subjects under History’s filter'
   app,
   page,
 }) => {
-  await openHistory({ app, page });
+  await openHistory({ app, page }, LOG);
   await app.press('Progress');
   await expect(app.id('period-total')).toHaveText('1 h 40 min');
   await expect(app.id('bar-chart')).toHaveAccessibleName(
@@ -114,7 +112,7 @@ test('the goal, the week’s first day and the day’s end are kept and applied'
   app,
   page,
 }) => {
-  await openHistory({ app, page });
+  await openHistory({ app, page }, LOG);
   await app.tab('Settings');
   for (let step = 0; step < 4; step += 1) await app.press('Increase daily goal');
   await choose(page, 'Sun');
@@ -140,7 +138,7 @@ test('the goal, the week’s first day and the day’s end are kept and applied'
 });
 
 test('today moves on at the day’s end, with the app open or away', async ({ app, page }) => {
-  await openHistory({ app, page });
+  await openHistory({ app, page }, LOG);
   await app.skip(10 * HOUR - MINUTE);
   await expect(app.id('day-total')).toHaveText('45 min');
   await app.skip(MINUTE);
@@ -185,6 +183,7 @@ test('an old subject is found by search, and its filter ends with its last sessi
   await app.expectAccessible();
   await app.press('Topic 59');
   await expect(app.id('history-row')).toHaveText([/Topic 59/]);
+  await expect(app.button('Topic 59')).toBeInViewport({ ratio: 1 });
 
   await app.id('history-row').click();
   await app.press('Delete');

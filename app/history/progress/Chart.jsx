@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
 import { useTextStyle } from '../../../components/AppText';
@@ -5,6 +6,9 @@ import { useGutters } from '../../../components/ScreenFrame';
 import { SPACE } from '../../../constants/theme';
 import { usePalette } from '../../../context/palette';
 import { useViewport } from '../../../context/viewport';
+
+// A finger that has moved further was swiping.
+const TAP_SLOP = 12;
 
 /** The room inside a card. It is reckoned, not measured, so that a chart is in the first paint. */
 export const useChartWidth = () =>
@@ -15,6 +19,13 @@ export const useLabelStyle = () => useTextStyle('small', { mostScale: 1.2 });
 
 /** A drawing that a screen reader hears as `words`. `onTap` gets the point that was touched. */
 export function Chart({ width, height, words, onTap, testID, children }) {
+  const touched = useRef(null);
+  const press = ({ nativeEvent: { pageX, pageY } }) => void (touched.current = { pageX, pageY });
+  function release({ nativeEvent: { pageX, pageY, locationX, locationY } }) {
+    const moved = Math.hypot(pageX - touched.current.pageX, pageY - touched.current.pageY);
+    if (moved <= TAP_SLOP) onTap(locationX, locationY);
+  }
+
   return (
     <View
       accessible
@@ -23,7 +34,8 @@ export function Chart({ width, height, words, onTap, testID, children }) {
       testID={testID}
       style={{ width, height }}
       onStartShouldSetResponder={() => true}
-      onResponderRelease={({ nativeEvent }) => onTap(nativeEvent.locationX, nativeEvent.locationY)}
+      onResponderGrant={press}
+      onResponderRelease={release}
     >
       <View aria-hidden style={styles.drawing}>
         <Svg width={width} height={height}>

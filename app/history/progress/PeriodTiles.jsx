@@ -18,7 +18,11 @@ export function PeriodTiles({ period, parts }) {
         <StatTile icon="trophy-outline" label="Best day" value={formatDuration(bestDayMs)} />
       </StatTiles>
       <StatTiles>
-        <StatTile icon="timer-outline" label="Sessions" value={formatNumber(sessionCount)} />
+        <StatTile
+          icon="timer-outline"
+          label={sessionCount === 1 ? 'Session' : 'Sessions'}
+          value={formatNumber(sessionCount)}
+        />
         <StatTile icon="calendar-outline" label="Studied" value={formatCount(studiedDays, 'day')} />
         {goalMs > 0 && (
           <StatTile icon="flag-outline" label="Goal met" value={formatCount(goalDays, 'day')} />

@@ -13,22 +13,31 @@ export const SubjectFilter = memo(function SubjectFilter() {
   const { subject: chosen, setSubject } = useHistoryFilter();
   const [picking, setPicking] = useState(false);
   const subjects = useMemo(() => distinctSubjects(sessions), [sessions]);
+  // A subject chosen anywhere but in this row moves to its front, or its chip could be out of sight.
+  const [{ known, front }, setRow] = useState({ known: null, front: [] });
+  if (chosen !== known) setRow({ known: chosen, front: chosen === null ? [] : [chosen] });
   if (subjects.length === 0) return null;
 
   const isChosen = (subject) => chosen !== null && subjectKey(subject) === subjectKey(chosen);
-  const latest = subjects.slice(0, MOST_CHIPS);
-  const shown = chosen === null || latest.some(isChosen) ? latest : [...latest, chosen];
+  const isFront = (subject) => front.some((first) => subjectKey(first) === subjectKey(subject));
+  const others = subjects.slice(0, MOST_CHIPS).filter((subject) => !isFront(subject));
+  const shown = [...subjects.filter(isFront), ...others];
+
+  function choose(subject) {
+    setRow({ known: subject, front });
+    setSubject(subject);
+  }
 
   return (
     <>
-      <ChipRow role="group" aria-label="Subject filter">
-        <Chip label="All" selected={chosen === null} onPress={() => setSubject(null)} />
+      <ChipRow key={JSON.stringify(front)} role="group" aria-label="Subject filter">
+        <Chip label="All" selected={chosen === null} onPress={() => choose(null)} />
         {shown.map((subject) => (
           <Chip
             key={subjectKey(subject)}
             label={subjectLabel(subject)}
             selected={isChosen(subject)}
-            onPress={() => setSubject(isChosen(subject) ? null : subject)}
+            onPress={() => choose(isChosen(subject) ? null : subject)}
           />
         ))}
         {subjects.length > MOST_CHIPS && (

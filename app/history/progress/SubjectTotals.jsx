@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { Group } from '../../../components/Group';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SPACE } from '../../../constants/theme';
+import { useViewport } from '../../../context/viewport';
 import { formatCount, formatDuration } from '../../../utils/format';
 import { subjectLabel } from '../../../utils/subjects';
 import { totalOf, totalsBySubject } from '../../../utils/totals';
@@ -39,11 +40,12 @@ export function SubjectTotals({ parts }) {
 }
 
 function SubjectTotal({ name, ms, totalMs, color }) {
+  const { cramped } = useViewport();
   const percent = Math.round((100 * ms) / totalMs);
   return (
     <View accessible style={styles.row} testID="subject-total">
-      <View style={styles.words}>
-        <AppText weight="medium" style={styles.name}>
+      <View style={!cramped && styles.words}>
+        <AppText weight="medium" style={!cramped && styles.name}>
           {name}
         </AppText>
         <AppText variant="detail" color="quiet" tabular>
@@ -57,12 +59,6 @@ function SubjectTotal({ name, ms, totalMs, color }) {
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACE.md,
-  },
-  name: { flexShrink: 1 },
+  words: { flexDirection: 'row', alignItems: 'baseline', gap: SPACE.md },
+  name: { flex: 1, minWidth: 0 },
 });

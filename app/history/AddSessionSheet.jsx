@@ -8,27 +8,36 @@ import { SubjectField } from '../../components/SubjectField';
 import { TextField } from '../../components/TextField';
 import { HOUR, MAX_NOTE_LENGTH } from '../../constants/limits';
 import { useAttempt } from '../../context/attempt';
+import { useSessions } from '../../context/history';
 import { useHistoryFilter } from '../../context/historyFilter';
 import { useServices } from '../../context/services';
 import { formatDuration } from '../../utils/format';
+import { createOverlapFinder, wallRange } from '../../utils/overlap';
 import { FormSheet } from './FormSheet';
 
 const daysLater = (time, days) => dayjs(time).add(days, 'day').valueOf();
 
 const datesBetween = (from, to) => dayjs(to).startOf('day').diff(dayjs(from).startOf('day'), 'day');
 
-/** The hour up to this time of day, on the day and in the subject that History is narrowed to. */
-function firstGuess(now, { subject, day, calendar }) {
-  const endedAt = daysLater(dayjs(now).startOf('minute'), (day ?? calendar.today) - calendar.today);
+/** The last free hour before this time of day, on the day and in the subject that History shows. */
+function firstGuess(now, { subject, day, calendar }, sessions) {
+  const findOverlap = createOverlapFinder(sessions, now);
+  const toMinute = (time) => dayjs(time).startOf('minute').valueOf();
+  const inHourBefore = (to) => findOverlap({ from: to - HOUR, to });
+  let endedAt = daysLater(toMinute(now), (day ?? calendar.today) - calendar.today);
+  while (inHourBefore(endedAt)) endedAt = toMinute(wallRange(inHourBefore(endedAt)).from);
   return { subject: subject ?? '', note: '', startedAt: endedAt - HOUR, endedAt };
 }
 
 /** For studying that was done without the timer. */
 export function AddSessionSheet({ onClose }) {
-  const { library, clock } = useServices();
+  const { library, repository, clock } = useServices();
   const filter = useHistoryFilter();
+  const sessions = useSessions();
   const { attempt, busy, error, clearError } = useAttempt();
-  const [initial] = useState(() => firstGuess(clock.now(), filter));
+  const [initial] = useState(() =>
+    firstGuess(clock.now(), filter, sessions.concat(repository.unfinished())),
+  );
   // The form keeps each field's last whole time. `unfinished` marks one that is half typed.
   const [form, setForm] = useState(initial);
   const [unfinished, setUnfinished] = useState({ start: false, end: false });

@@ -27,12 +27,13 @@ function DeleteDialog({ what, message, remove, onClose }) {
 
 export function DeleteSessionDialog({ session, onClose }) {
   const { library, locale } = useServices();
-  const which = `${subjectLabel(session.subject)}, ${startWords(session, locale.uses24HourClock())}`;
-  const loss = `${formatDuration(session.studiedMs)}${session.videoPath ? ' and its video' : ''}`;
+  const which = `${subjectLabel(session.subject)} · ${formatDuration(session.studiedMs)}`;
+  const when = startWords(session, locale.uses24HourClock());
+  const loss = session.videoPath ? 'time and video' : 'time';
   return (
     <DeleteDialog
       what="session"
-      message={`${which}.\nIts ${loss} will be removed.`}
+      message={`${which}\n${when}\n\nIts ${loss} will be removed.`}
       remove={() => library.deleteSession(session.id)}
       onClose={onClose}
     />

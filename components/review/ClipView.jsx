@@ -1,5 +1,5 @@
 import { VideoView } from 'expo-video';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CLIP_LONG_SIDE, CLIP_SHORT_SIDE } from '../../constants/limits';
 import { CORNER, PALETTES, SPACE } from '../../constants/theme';
@@ -21,6 +21,13 @@ function useClipSize(wideClip) {
 export function ClipView({ session, clip }) {
   const view = useRef(null);
   const { attempt } = useAttempt();
+  const [fullScreen, setFullScreen] = useState(false);
+
+  function leaveFullScreen() {
+    setFullScreen(false);
+    clip.playback.catchUp();
+  }
+
   return (
     <View style={[styles.frame, useClipSize(session.landscape)]}>
       {clip.status === 'ready' && (
@@ -30,12 +37,14 @@ export function ClipView({ session, clip }) {
             player={clip.player}
             contentFit="contain"
             playsInline
-            nativeControls={false}
+            // On iOS these hold the button that leaves full screen.
+            nativeControls={fullScreen}
             allowsVideoFrameAnalysis={false}
             // Android's default surface ignores rounded corners.
             surfaceType="textureView"
             fullscreenOptions={{ enable: true }}
-            onFullscreenExit={clip.playback.catchUp}
+            onFullscreenEnter={() => setFullScreen(true)}
+            onFullscreenExit={leaveFullScreen}
             style={styles.video}
           />
           <IconButton

@@ -5,7 +5,7 @@ import { useDraft } from '../../context/draft';
 import { useClip, useTimeline } from '../../context/review';
 import { useServices } from '../../context/services';
 import { useViewport } from '../../context/viewport';
-import { formatDay } from '../../utils/format';
+import { formatDay, formatDuration } from '../../utils/format';
 import { toWallTime } from '../../utils/session';
 import { subjectLabel } from '../../utils/subjects';
 import { GapList } from '../GapList';
@@ -21,7 +21,10 @@ import { MissingClip } from './MissingClip';
 import { ReviewFooter } from './ReviewFooter';
 import { TimelineCard } from './TimelineCard';
 
-const LEAST_FIGURES_WIDTH = 164;
+const LEAST_FIGURES_WIDTH = 160;
+
+// On a shorter screen the clip is only as tall as two figures.
+const HEIGHT_FOR_THREE_FIGURES = 740;
 
 /**
  * A finished session, as both the summary and the detail screen show it. Each adds its own
@@ -29,7 +32,7 @@ const LEAST_FIGURES_WIDTH = 164;
  */
 export function SessionReview({ session, title, back, figures, fields, actions, onDone }) {
   const { clock } = useServices();
-  const { fontScale, landscape } = useViewport();
+  const { height, fontScale, landscape } = useViewport();
   const clip = useClip(session);
   const { gaps, timeline } = useTimeline(session);
   const subject = useDraft(session, 'subject');
@@ -44,10 +47,11 @@ export function SessionReview({ session, title, back, figures, fields, actions, 
     screen.current.scrollTo({ y: 0, animated: false });
   }
 
+  const fitsThree = landscape || !hasClip || height >= HEIGHT_FOR_THREE_FIGURES;
   const times = (
     <>
       <TimeFigures session={session} />
-      {figures}
+      {fitsThree && figures}
     </>
   );
   const bar = timeline && clip.status !== 'opening' && (
@@ -55,12 +59,13 @@ export function SessionReview({ session, title, back, figures, fields, actions, 
   );
   // On its side, a phone has no room for the clip's controls below the clip.
   const [besideClip, belowClip] = landscape && hasClip ? [bar, times] : [times, bar];
+  const day = formatDay(toWallTime(session, session.startedAt), clock.now());
 
   return (
     <Screen
       ref={screen}
       back={back}
-      fact={formatDay(toWallTime(session, session.startedAt), clock.now())}
+      fact={belowClip === times ? `${day} · Studied ${formatDuration(session.studiedMs)}` : day}
       title={title ?? subjectLabel(session.subject)}
       footer={
         (hasClip || onDone) && (
@@ -81,6 +86,7 @@ export function SessionReview({ session, title, back, figures, fields, actions, 
         </View>
         {!hasClip && <MissingClip session={session} status={clip.status} />}
         {belowClip}
+        {!fitsThree && figures}
         {session.frameCount > 0 && <ClipFigures session={session} />}
       </View>
       <SubjectField {...subject} />

@@ -15,7 +15,7 @@ const LOG = [
 const FUTURE = 'The end cannot be in the future.';
 const BACKWARDS = 'The end must be after the start.';
 const TOO_LONG = 'A session cannot be longer than 12 hours.';
-const OVERLAP = 'That overlaps another session (Biology, 7 Jan 2027) by 30 min.';
+const OVERLAP = 'That overlaps another session (Biology, 7 Jan 2027, 09:00–10:00) by 30 min.';
 
 test('refuses an impossible end with the reason, and takes a possible one', async ({
   app,
@@ -98,4 +98,14 @@ test('adds a session that was not timed, and never counts time twice', async ({ 
     page.getByRole('img', { name: 'Timeline from 09:30 to 11:00. Studied 1 h 30 min' }),
   ).toBeVisible();
   await app.expectAccessible();
+});
+
+test('offers an hour that is still free for a session that was not timed', async ({
+  app,
+  page,
+}) => {
+  await openHistory({ app, page }, [studied('2027-01-07T13:10:30Z', '2027-01-07T13:55Z')]);
+  await app.press('Add session');
+  await app.press('Save');
+  await expect(app.id('history-row').last()).toHaveText(/1 h7 Jan 2027, 12:10/);
 });

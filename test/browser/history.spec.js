@@ -58,7 +58,7 @@ test('a swipe deletes only when it is long enough and confirmed', async ({ app, 
   for (const subject of ['Biology', 'bio']) {
     await page.clock.runFor(500);
     await swipeLeft(second);
-    await expect(page.getByRole('dialog')).toContainText(`${subject}, `);
+    await expect(page.getByRole('dialog')).toContainText(`${subject} · `);
     await app.press('Delete session');
   }
   await expect(app.id('history-row')).toHaveText([/Algèbre/, /No subject/]);

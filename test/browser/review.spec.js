@@ -89,7 +89,16 @@ test('a wide clip keeps its shape, and fills the screen on request', async ({ ap
   await expect.poll(async () => (await playerIn(page).boundingBox()).width).toBe(358);
   expect((await playerIn(page).boundingBox()).height).toBeCloseTo((358 * 9) / 16, 0);
   await app.press('Full screen');
-  await expect(page.locator('video:fullscreen')).toBeVisible();
+  await expect(page.locator('video:fullscreen')).toHaveJSProperty('controls', true);
+  await page.evaluate(() => document.exitFullscreen());
+  await expect(playerIn(page)).toHaveJSProperty('controls', false);
+});
+
+test('a tall clip keeps its shape on the smallest phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await recordBriefly(app);
+  const { width, height } = await playerIn(page).boundingBox();
+  expect(width / height).toBeCloseTo(9 / 16, 2);
 });
 
 test('the shared clip is named after the subject that was just typed', async ({ app }) => {

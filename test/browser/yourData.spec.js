@@ -128,6 +128,19 @@ test.describe('Import CSV', () => {
     expect(await storedSessions(page)).toMatchObject([{ startedAt: Date.UTC(2026, 3, 3, 8) }]);
   });
 
+  test('says where it counts shared time once, and where it makes up a time', async ({
+    app,
+    page,
+  }) => {
+    await pickFile(page, 'Import CSV', 'Date,Time,Subject\n2026-11-13,9-11,Art\n,10-12,Law');
+    await expect(app.id('preview-time')).toHaveText('3 h');
+    await expect(app.text('It overlaps line 3 (Law). That takes 1 h off it.')).toBeVisible();
+    await app.press('Add 2 sessions');
+
+    await pickFile(page, 'Import CSV', 'Date,Minutes\n2026-11-13,90');
+    await expect(app.id('import-preview')).toContainText(/No start time\D*1/);
+  });
+
   test('shows thousands of subjects and skipped lines a page at a time', async ({ app, page }) => {
     const minutes = (index) => (index % 2 ? 'ages' : 50);
     await pickFile(page, 'Import CSV', studyLog(6000, { subjects: 6000, minutes }));

@@ -4,18 +4,11 @@ import { subjectKey } from './subjects';
 
 const wallStart = (session) => toWallTime(session, session.startedAt);
 
-/** A changed clock can put a session on a date out of step with its neighbours. */
-const inWallOrder = (sessions) =>
-  sessions.some((session) => session.clockOffsetMs !== 0)
-    ? [...sessions].sort((a, b) => wallStart(b) - wallStart(a))
-    : sessions;
-
 /**
  * Sessions, newest first, grouped by the local date on which they started. A group is worked out
  * when it is asked for, so a long history costs no more than the part of it on screen.
  */
-export function groupByDate(newestFirst, calendar) {
-  const sessions = inWallOrder(newestFirst);
+export function groupByDate(sessions, calendar) {
   // Dates change at midnight, whenever the student's day ends.
   const dates = createCalendar({ now: calendar.startOf(calendar.today), dayEndHour: 0 });
   const dateAt = (index) => sessions[index] && dates.dayOf(wallStart(sessions[index]));

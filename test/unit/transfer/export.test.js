@@ -3,17 +3,12 @@ import Papa from 'papaparse';
 import { HOUR, MAX_SESSION_MS, MINUTE } from '../../../constants/limits';
 import { newSession } from '../../../utils/session';
 import { cleanNote, cleanSubject } from '../../../utils/text';
+import { finishedSession } from '../../support/studied';
 import { inTimeZone } from '../../support/timeZone';
 import { createRig, essence, read } from './rig';
 
 const finished = (startedAt, span, fields) =>
-  newSession({
-    startedAt,
-    endedAt: startedAt + span,
-    studiedMs: span,
-    status: 'completed',
-    ...fields,
-  });
+  finishedSession({ startedAt, endedAt: startedAt + span, ...fields });
 
 async function exported(sessions) {
   const { repository, transfer, shared } = createRig();

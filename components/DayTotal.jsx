@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../constants/theme';
 import { useGoal } from '../context/progress';
 import { useViewport } from '../context/viewport';
-import { formatDuration } from '../utils/format';
+import { formatSpan } from '../utils/format';
 import { meetsGoal } from '../utils/totals';
 import { AppText } from './AppText';
 import { ProgressBar } from './ProgressBar';
@@ -21,11 +21,11 @@ export function DayTotal({ label, ms, aside, testID }) {
           </AppText>
           <View style={styles.figures}>
             <AppText variant="figure" tabular testID={testID}>
-              {formatDuration(ms)}
+              {formatSpan(ms)}
             </AppText>
             {goalMs > 0 && (
               <AppText variant="detail" weight="medium" color={met ? 'goalText' : 'quiet'}>
-                {met ? 'Goal met' : `of ${formatDuration(goalMs)}`}
+                {met ? 'Goal met' : `of ${formatSpan(goalMs)}`}
               </AppText>
             )}
           </View>

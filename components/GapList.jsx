@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { GAP_LABELS } from '../constants/gaps';
 import { useServices } from '../context/services';
-import { formatDuration, formatNumber } from '../utils/format';
+import { formatSpan, formatNumber } from '../utils/format';
 import { gapTimes } from '../utils/gapWords';
 import { Group } from './Group';
 import { Row } from './Row';
@@ -46,7 +46,7 @@ export function GapList({ title, session, gaps, onPressGap }) {
             iconColor={gap.reason === 'user_pause' ? 'quiet' : 'gap'}
             label={label}
             detail={times}
-            value={gap.endedAt === null ? undefined : formatDuration(gap.endedAt - gap.startedAt)}
+            value={gap.endedAt === null ? undefined : formatSpan(gap.endedAt - gap.startedAt)}
             {...(onPressGap && {
               onPress: () => onPressGap(gap),
               'aria-label': `${label}, ${times}`,

@@ -32,7 +32,7 @@ export function TextField({
           enterKeyHint={multiline ? undefined : 'done'}
           keyboardAppearance={palette.dark ? 'dark' : 'light'}
           placeholderTextColor={palette.quiet}
-          onChangeText={(text) => onChangeText(limitText(text, most))}
+          onChangeText={(text) => onChangeText(limitText(text.trimStart(), most))}
           style={[
             styles.input,
             { fontFamily, fontSize, color: palette.text, backgroundColor: useWellColor() },

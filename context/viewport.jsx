@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TOUCH } from '../constants/theme';
 
-const TAB_BAR_HEIGHT = 60;
+const UPRIGHT_TABS_HEIGHT = 60;
 
 const ViewportContext = createContext(null);
 
@@ -15,7 +15,7 @@ export function ViewportProvider({ frame, children }) {
   const viewport = useMemo(() => {
     const landscape = width > height;
     const tabBar = {
-      height: landscape ? TOUCH : TAB_BAR_HEIGHT,
+      height: landscape ? TOUCH : UPRIGHT_TABS_HEIGHT,
       bottom: Math.max(insets.bottom, SPACE.sm),
     };
     return {

@@ -13,7 +13,7 @@ export function formatClock(ms) {
 export const formatElapsed = (ms) => formatClock(ms).replace(/^(00:)?0?/, '');
 
 /** For totals: "2 h 5 min", "3 h", "45 min", and "20 s" under a minute. Never rounds up. */
-export function formatDuration(ms) {
+export function formatSpan(ms) {
   if (ms > 0 && ms < MINUTE) return `${Math.floor(ms / SECOND)} s`;
   const hours = Math.floor(ms / HOUR);
   const minutes = Math.floor((ms % HOUR) / MINUTE);
@@ -46,15 +46,15 @@ export const formatClipLength = (seconds) =>
   `${seconds === 0 ? 0 : formatNumber(oneDecimalUnderTen(Math.max(0.1, seconds)))} s`;
 
 /** "14:02" or "2:02 PM", as the phone is set. */
-export const formatTime = (time, uses24HourClock) =>
+export const formatTimeOfDay = (time, uses24HourClock) =>
   dayjs(time).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
 
 /** "14:02–14:09" */
 export const formatTimeRange = (from, to, uses24HourClock) =>
-  `${formatTime(from, uses24HourClock)}–${formatTime(to, uses24HourClock)}`;
+  `${formatTimeOfDay(from, uses24HourClock)}–${formatTimeOfDay(to, uses24HourClock)}`;
 
 /** "7 Jan 2027" */
-export const formatDate = (time) => dayjs(time).format('D MMM YYYY');
+export const formatFullDate = (time) => dayjs(time).format('D MMM YYYY');
 
 /** "Thursday, 7 January", with the year when it is not this one. */
 export const formatDay = (time, now) =>

@@ -1,12 +1,12 @@
 import { GAP_LABELS } from '../constants/gaps';
-import { formatTime, formatTimeRange } from './format';
+import { formatTimeOfDay, formatTimeRange } from './format';
 import { toWallTime } from './session';
 
 /** "14:02–14:09", or "since 14:02" while the gap is open. */
 export function gapTimes(session, gap, uses24HourClock) {
   const from = toWallTime(session, gap.startedAt);
   return gap.endedAt === null
-    ? `since ${formatTime(from, uses24HourClock)}`
+    ? `since ${formatTimeOfDay(from, uses24HourClock)}`
     : formatTimeRange(from, toWallTime(session, gap.endedAt), uses24HourClock);
 }
 

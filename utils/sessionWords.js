@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { HOUR } from '../constants/limits';
-import { formatCount, formatDate, formatDuration, formatTime } from './format';
+import { formatCount, formatFullDate, formatSpan, formatTimeOfDay } from './format';
 import { sumOf } from './numbers';
 import { toWallTime } from './session';
 
@@ -20,7 +20,7 @@ export const exactTimeOfDay = (session, time, uses24HourClock) =>
 /** "7 Jan 2027, 14:02" */
 export function startWords(session, uses24HourClock) {
   const start = toWallTime(session, session.startedAt);
-  return `${formatDate(start)}, ${formatTime(start, uses24HourClock)}`;
+  return `${formatFullDate(start)}, ${formatTimeOfDay(start, uses24HourClock)}`;
 }
 
 // What some file system forbids, what means something in a URI, and what turns text around.
@@ -48,5 +48,5 @@ export function clipFileName(session) {
 export function tallyWords(sessions) {
   const ms = sumOf(sessions, (session) => session.studiedMs);
   const shown = ms < 10 * HOUR ? ms : ms - (ms % HOUR);
-  return `${formatCount(sessions.length, 'session')} · ${formatDuration(shown)}`;
+  return `${formatCount(sessions.length, 'session')} · ${formatSpan(shown)}`;
 }

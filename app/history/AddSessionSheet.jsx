@@ -11,7 +11,7 @@ import { useAttempt } from '../../context/attempt';
 import { useSessions } from '../../context/history';
 import { useHistoryFilter } from '../../context/historyFilter';
 import { useServices } from '../../context/services';
-import { formatDuration } from '../../utils/format';
+import { formatSpan } from '../../utils/format';
 import { createOverlapFinder, wallRange } from '../../utils/overlap';
 import { FormSheet } from './FormSheet';
 
@@ -89,7 +89,7 @@ export function AddSessionSheet({ onClose }) {
       <ErrorText message={error} />
       {!error && whole && studiedMs > 0 && (
         <AppText variant="detail" color="quiet" centered>
-          Adds {formatDuration(studiedMs)} to your history, marked as edited.
+          Adds {formatSpan(studiedMs)} to your history, marked as edited.
         </AppText>
       )}
       <Button label="Save" disabled={busy || !whole} onPress={save} />

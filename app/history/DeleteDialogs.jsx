@@ -2,7 +2,7 @@ import { Dialog } from '../../components/Dialog';
 import { ErrorText } from '../../components/ErrorText';
 import { useAttempt } from '../../context/attempt';
 import { useServices } from '../../context/services';
-import { formatBytes, formatDuration } from '../../utils/format';
+import { formatBytes, formatSpan } from '../../utils/format';
 import { startWords } from '../../utils/sessionWords';
 import { subjectLabel } from '../../utils/subjects';
 
@@ -27,7 +27,7 @@ function DeleteDialog({ what, message, remove, onClose }) {
 
 export function DeleteSessionDialog({ session, onClose }) {
   const { library, locale } = useServices();
-  const which = `${subjectLabel(session.subject)} · ${formatDuration(session.studiedMs)}`;
+  const which = `${subjectLabel(session.subject)} · ${formatSpan(session.studiedMs)}`;
   const when = startWords(session, locale.uses24HourClock());
   const loss = session.videoPath ? 'time and video' : 'time';
   return (

@@ -10,7 +10,7 @@ import { StatTile, StatTiles } from '../../components/StatTile';
 import { SPACE } from '../../constants/theme';
 import { useAttempt } from '../../context/attempt';
 import { useServices } from '../../context/services';
-import { formatDay, formatElapsed, formatTime } from '../../utils/format';
+import { formatDay, formatElapsed, formatTimeOfDay } from '../../utils/format';
 import { toWallTime } from '../../utils/session';
 
 /** Says what became of a session that the phone cut short, and asks what to do with it. */
@@ -20,7 +20,7 @@ export function RecoverySheet({ session, canContinue }) {
   const { attempt, busy, error } = useAttempt();
   const stoppedAt = toWallTime(session, session.endedAt);
   const [correcting, setCorrecting] = useState(false);
-  const time = (at) => formatTime(at, locale.uses24HourClock());
+  const time = (at) => formatTimeOfDay(at, locale.uses24HourClock());
 
   function keep() {
     setCorrecting(false);

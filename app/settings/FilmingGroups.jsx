@@ -6,7 +6,7 @@ import { SwitchRow } from '../../components/SwitchRow';
 import { HOUR, MAX_INTERVAL_SEC, MIN_INTERVAL_SEC } from '../../constants/limits';
 import { useSettings } from '../../context/settings';
 import { estimateClip } from '../../utils/estimate';
-import { formatClipLength, formatDuration, formatEstimate } from '../../utils/format';
+import { formatClipLength, formatSpan, formatEstimate } from '../../utils/format';
 
 const ESTIMATES = { 'estimate-30min': HOUR / 2, 'estimate-1h': HOUR, 'estimate-2h': 2 * HOUR };
 
@@ -40,7 +40,7 @@ export function FilmingGroups() {
               key={testID}
               accessible
               testID={testID}
-              label={`${formatDuration(duration)} session`}
+              label={`${formatSpan(duration)} session`}
               value={`${formatEstimate(bytes)} · ${formatClipLength(seconds)} clip`}
             />
           );

@@ -6,7 +6,7 @@ import { MINUTE } from '../../constants/limits';
 import { useServices } from '../../context/services';
 import { useSettings } from '../../context/settings';
 import { timeOn } from '../../utils/days';
-import { formatDuration, formatTime } from '../../utils/format';
+import { formatSpan, formatTimeOfDay } from '../../utils/format';
 
 /** Quarter hours up to the first hour, then half hours up to twelve. */
 const GOALS_MIN = [0, 15, 30, 45, ...Array.from({ length: 23 }, (_, index) => 60 + index * 30)];
@@ -21,15 +21,13 @@ const WEEK_STARTS = [
 // "1.5 h" keeps the stepper one width, so its buttons stay under the thumb.
 function goalWords(minutes) {
   if (minutes === 0) return 'Off';
-  return minutes > 60 && minutes % 30 === 0
-    ? `${minutes / 60} h`
-    : formatDuration(minutes * MINUTE);
+  return minutes > 60 && minutes % 30 === 0 ? `${minutes / 60} h` : formatSpan(minutes * MINUTE);
 }
 
 export function GoalGroup() {
   const { locale } = useServices();
   const [{ dailyGoalMin, weekStart, dayEndHour }, saveSettings] = useSettings();
-  const dayEnd = formatTime(timeOn(0, dayEndHour), locale.uses24HourClock());
+  const dayEnd = formatTimeOfDay(timeOn(0, dayEndHour), locale.uses24HourClock());
   const note =
     dayEndHour === 0
       ? 'If you work past midnight, end the day later to keep the night in one day’s total.'

@@ -66,6 +66,7 @@ export function StorageGroup({ usage, onChange }) {
           danger
           icon="trash-outline"
           label="Delete all videos (keep history)"
+          disabled={usage?.videoBytes === 0}
           onPress={() => setAsking(true)}
         />
       </Group>

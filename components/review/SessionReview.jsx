@@ -5,7 +5,7 @@ import { useDraft } from '../../context/draft';
 import { useClip, useTimeline } from '../../context/review';
 import { useServices } from '../../context/services';
 import { useViewport } from '../../context/viewport';
-import { formatDay, formatDuration } from '../../utils/format';
+import { formatDay, formatSpan } from '../../utils/format';
 import { toWallTime } from '../../utils/session';
 import { subjectLabel } from '../../utils/subjects';
 import { GapList } from '../GapList';
@@ -65,7 +65,7 @@ export function SessionReview({ session, title, back, figures, fields, actions, 
     <Screen
       ref={screen}
       back={back}
-      fact={belowClip === times ? `${day} · Studied ${formatDuration(session.studiedMs)}` : day}
+      fact={belowClip === times ? `${day} · Studied ${formatSpan(session.studiedMs)}` : day}
       title={title ?? subjectLabel(session.subject)}
       footer={
         (hasClip || onDone) && (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { useServices } from '../../context/services';
-import { formatDuration, formatTime } from '../../utils/format';
+import { formatSpan, formatTimeOfDay } from '../../utils/format';
 import { toWallTime } from '../../utils/session';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -22,13 +22,13 @@ function barParts({ stretches, shareOf }) {
   });
 }
 
-const totalWords = ({ kind, ms }) => `${STRETCH_LABELS[kind]} ${formatDuration(ms)}`;
+const totalWords = ({ kind, ms }) => `${STRETCH_LABELS[kind]} ${formatSpan(ms)}`;
 
 /** The session as one bar. Given the clip's `playback`, the bar is also the player's control. */
 export function TimelineCard({ session, timeline, playback }) {
   const uses24HourClock = useServices().locale.uses24HourClock();
   const [start, end] = [session.startedAt, session.endedAt].map((time) =>
-    formatTime(toWallTime(session, time), uses24HourClock),
+    formatTimeOfDay(toWallTime(session, time), uses24HourClock),
   );
   const label = [`Timeline from ${start} to ${end}`, ...timeline.totals.map(totalWords)].join('. ');
   const bar = (

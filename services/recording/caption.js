@@ -1,4 +1,4 @@
-import { formatClock, formatDate } from '../../utils/format';
+import { formatClock, formatFullDate } from '../../utils/format';
 import { studiedTime, toWallTime } from '../../utils/session';
 
 /** The words of the clock in the clip for a frame taken at `time`, or nothing when it is off. */
@@ -7,6 +7,6 @@ export function captionAt(session, time) {
   return {
     time: formatClock(studiedTime(session, time)),
     subject: session.subject,
-    date: formatDate(toWallTime(session, time)),
+    date: formatFullDate(toWallTime(session, time)),
   };
 }

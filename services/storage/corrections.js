@@ -1,5 +1,5 @@
 import { HOUR, MAX_SESSION_MS, SECOND } from '../../constants/limits';
-import { formatDate, formatDuration, formatTimeRange } from '../../utils/format';
+import { formatFullDate, formatSpan, formatTimeRange } from '../../utils/format';
 import { sumOf } from '../../utils/numbers';
 import { createOverlapFinder, wallRange } from '../../utils/overlap';
 import { Refusal } from '../../utils/refusal';
@@ -24,10 +24,8 @@ export function refuseOverlap(range, sessions, { clock, locale }) {
   if (!other) return;
   if (!isFinished(other)) throw new Refusal('That overlaps the session that is running now.');
   const { from, to } = wallRange(other, now);
-  const shared = formatDuration(
-    Math.max(SECOND, Math.min(to, range.to) - Math.max(from, range.from)),
-  );
-  const when = `${formatDate(from)}, ${formatTimeRange(from, to, locale.uses24HourClock())}`;
+  const shared = formatSpan(Math.max(SECOND, Math.min(to, range.to) - Math.max(from, range.from)));
+  const when = `${formatFullDate(from)}, ${formatTimeRange(from, to, locale.uses24HourClock())}`;
   throw new Refusal(
     `That overlaps another session (${subjectLabel(other.subject)}, ${when}) by ${shared}.`,
   );

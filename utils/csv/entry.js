@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { MAX_SESSION_MS } from '../../constants/limits';
-import { formatDate, formatDuration } from '../format';
+import { formatFullDate, formatSpan } from '../format';
 import { Refusal } from '../refusal';
 import { cleanNote, cleanSubject } from '../text';
 import { readTiming } from './timing';
@@ -20,13 +20,13 @@ function checkTiming({ from, to, studiedMs, untimed }, { keepsEmpty }, now) {
   if (to < from) throw new Refusal('It ends before it starts.');
   if (to - from > MAX_SESSION_MS) {
     throw new Refusal(
-      `It lasts ${formatDuration(to - from)}, and a session is at most ${formatDuration(MAX_SESSION_MS)}.`,
+      `It lasts ${formatSpan(to - from)}, and a session is at most ${formatSpan(MAX_SESSION_MS)}.`,
     );
   }
   if (studiedMs < 0) throw new Refusal('Its pause is longer than the session.');
   if (studiedMs === 0 && !keepsEmpty) throw new Refusal('It has no studied time.');
   const earliestEnd = untimed ? dayjs(from).startOf('day') : to;
-  if (earliestEnd > now) throw new Refusal(`It ends in the future, on ${formatDate(to)}.`);
+  if (earliestEnd > now) throw new Refusal(`It ends in the future, on ${formatFullDate(to)}.`);
 }
 
 /**

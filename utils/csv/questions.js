@@ -1,22 +1,22 @@
 import { HOUR, MINUTE, SECOND } from '../../constants/limits';
-import { formatClock, formatDate, formatDuration } from '../format';
+import { formatClock, formatFullDate, formatSpan } from '../format';
 import { quote } from './cells';
 
 function spellDuration(ms) {
   const seconds = ms > MINUTE ? Math.floor((ms % MINUTE) / SECOND) : 0;
-  return seconds > 0 ? `${formatDuration(ms)} ${seconds} s` : formatDuration(ms);
+  return seconds > 0 ? `${formatSpan(ms)} ${seconds} s` : formatSpan(ms);
 }
 
 const KINDS = {
   order: {
     title: 'Does the day or the month come first?',
     labels: { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' },
-    spell: formatDate,
+    spell: formatFullDate,
   },
   year: {
     title: 'Which year are the dates in?',
     labels: { recent: 'The last twelve months', earlier: 'The twelve months before' },
-    spell: formatDate,
+    spell: formatFullDate,
   },
   half: {
     title: 'Afternoon or early morning?',

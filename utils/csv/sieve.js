@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { formatDate } from '../format';
+import { formatFullDate } from '../format';
 import { createOverlapFinder, wallRange } from '../overlap';
 import { subjectKey, subjectLabel } from '../subjects';
 
@@ -9,7 +9,7 @@ const dayKey = ({ from, studiedMs, subject }) =>
   `${new Date(from).toDateString()} ${studiedMs} ${subjectKey(subject)}`;
 
 export function clashWith(session, { line }) {
-  const which = `${subjectLabel(session.subject)}, ${formatDate(wallRange(session).from)}`;
+  const which = `${subjectLabel(session.subject)}, ${formatFullDate(wallRange(session).from)}`;
   return { line, cause: `It overlaps a session in History (${which}).` };
 }
 

@@ -1,5 +1,5 @@
 import { HOUR, MINUTE } from '../../constants/limits';
-import { formatDuration } from '../format';
+import { formatSpan } from '../format';
 import { Refusal } from '../refusal';
 import { isRawDifference } from './durations';
 import { repeatOf, timeOn } from './times';
@@ -91,6 +91,6 @@ export function readTiming(values, columns) {
   if (inRepeatedHour) return inRepeatedHour;
   if (to < from || stated <= to - from) return { from, to, studiedMs: stated };
   throw new Refusal(
-    `Its duration is ${formatDuration(stated)}, but it ends ${formatDuration(to - from)} after it starts.`,
+    `Its duration is ${formatSpan(stated)}, but it ends ${formatSpan(to - from)} after it starts.`,
   );
 }

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { SPACE } from '../../../constants/theme';
 import { useDayParts } from '../../../context/progress';
 import { dayName } from '../../../utils/dayWords';
-import { formatDuration } from '../../../utils/format';
+import { formatSpan } from '../../../utils/format';
 import { sumOf } from '../../../utils/numbers';
 import { oneDay } from '../../../utils/periods';
 import { totalOf } from '../../../utils/totals';
@@ -24,7 +24,7 @@ export function DayHeading({ groups, index, calendar }) {
         {dayName(day, calendar.today)}
       </AppText>
       <AppText variant="detail" weight="medium" color="quiet">
-        {formatDuration(total)}
+        {formatSpan(total)}
         {total !== sumOfRows && ' on this day'}
       </AppText>
     </View>

@@ -4,7 +4,7 @@ import { AppText } from '../../../components/AppText';
 import { SessionMarks } from '../../../components/review/SessionMarks';
 import { SPACE } from '../../../constants/theme';
 import { useViewport } from '../../../context/viewport';
-import { formatBytes, formatDuration } from '../../../utils/format';
+import { formatBytes, formatSpan } from '../../../utils/format';
 import { sessionMarks, startWords } from '../../../utils/sessionWords';
 import { subjectLabel } from '../../../utils/subjects';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -13,7 +13,7 @@ import { Thumbnail } from './Thumbnail';
 export const SessionRow = memo(function SessionRow({ session, uses24HourClock, onOpen, onDelete }) {
   const { cramped } = useViewport();
   const subject = subjectLabel(session.subject);
-  const duration = formatDuration(session.studiedMs);
+  const duration = formatSpan(session.studiedMs);
   const start = startWords(session, uses24HourClock);
   const size = session.videoPath ? formatBytes(session.videoBytes) : 'Time only';
   const marks = sessionMarks(session).map(({ label }) => label);
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACE.sm },
-  yielding: { flex: 1 },
+  yielding: { flex: 1, minWidth: 0 },
 });

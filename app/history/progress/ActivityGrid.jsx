@@ -4,7 +4,7 @@ import { useGoal } from '../../../context/progress';
 import { shadeScale } from '../../../utils/chartScales';
 import { dayCount, daysIn, isWithin } from '../../../utils/days';
 import { dayName, spellDay } from '../../../utils/dayWords';
-import { formatCount, formatDuration } from '../../../utils/format';
+import { formatCount, formatSpan } from '../../../utils/format';
 import { monthOf, periodsIn, WEEK_DAYS } from '../../../utils/periods';
 import { totalOf, totalsByDay } from '../../../utils/totals';
 import { Chart, ChartLabel } from './Chart';
@@ -47,7 +47,7 @@ export function ActivityGrid({ width, page, parts, today, chosen, onChoose }) {
   }
 
   const dates = `${dayName(page.first, today)} to ${dayName(days.at(-1) ?? page.last, today)}`;
-  const studied = `${formatDuration(totalOf(parts))} on ${formatCount(byDay.size, 'day')}`;
+  const studied = `${formatSpan(totalOf(parts))} on ${formatCount(byDay.size, 'day')}`;
 
   return (
     <Chart

@@ -4,7 +4,7 @@ import { HOUR } from '../../../constants/limits';
 import { SPACE } from '../../../constants/theme';
 import { usePalette } from '../../../context/palette';
 import { axisTicks } from '../../../utils/chartScales';
-import { formatDuration } from '../../../utils/format';
+import { formatSpan } from '../../../utils/format';
 import { meetsGoal } from '../../../utils/totals';
 import { Chart, ChartLabel, useChartWidth, useLabelStyle } from './Chart';
 
@@ -18,7 +18,7 @@ const SHORTEST_BAR = 3;
 function describe(bars) {
   const studied = bars.filter(({ ms }) => ms > 0);
   if (studied.length === 0) return 'Nothing studied.';
-  return studied.map(({ name, ms }) => `${name}: ${formatDuration(ms)}.`).join(' ');
+  return studied.map(({ name, ms }) => `${name}: ${formatSpan(ms)}.`).join(' ');
 }
 
 /** Each bar is `{ name, label, ms, current }`. A goal is a dashed line, and turns bars green. */
@@ -28,7 +28,7 @@ export function BarChart({ title, bars, goalMs, chosen, onChoose }) {
   const { fontSize } = useLabelStyle();
 
   const ticks = axisTicks(Math.max(goalMs, ...bars.map(({ ms }) => ms)) || HOUR);
-  const longestTick = Math.max(...ticks.slice(1).map((ms) => formatDuration(ms).length));
+  const longestTick = Math.max(...ticks.slice(1).map((ms) => formatSpan(ms).length));
   const plotWidth = width - SPACE.sm - longestTick * fontSize * 0.56;
   const pitch = plotWidth / bars.length;
   const barWidth = Math.min(WIDEST_BAR, pitch * 0.66);
@@ -78,7 +78,7 @@ export function BarChart({ title, bars, goalMs, chosen, onChoose }) {
         <Fragment key={ms}>
           <Line {...across(ms)} stroke={palette.line} />
           <ChartLabel x={plotWidth + SPACE.sm} y={levelOf(ms)}>
-            {ms === 0 ? '0' : formatDuration(ms)}
+            {ms === 0 ? '0' : formatSpan(ms)}
           </ChartLabel>
         </Fragment>
       ))}

@@ -10,7 +10,7 @@ import { useDayParts } from '../../../context/progress';
 import { useSettings } from '../../../context/settings';
 import { dateOf, daysIn, isWithin } from '../../../utils/days';
 import { dayName, monthName, spellDay } from '../../../utils/dayWords';
-import { formatDuration } from '../../../utils/format';
+import { formatSpan } from '../../../utils/format';
 import { monthOf, WEEK_DAYS, weekOf } from '../../../utils/periods';
 import { totalsByDay } from '../../../utils/totals';
 import { Pager } from './Pager';
@@ -89,7 +89,7 @@ function Day({ date, name, ms, chosen, ...props }) {
   const color = studied ? 'accentText' : 'quiet';
   return (
     <Tappable
-      aria-label={`${name}, ${studied ? formatDuration(ms) : 'nothing studied'}`}
+      aria-label={`${name}, ${studied ? formatSpan(ms) : 'nothing studied'}`}
       aria-pressed={chosen}
       accessibilityState={{ selected: chosen }}
       style={styles.cell}

@@ -9,7 +9,7 @@ import { useGoal } from '../../../context/progress';
 import { useViewport } from '../../../context/viewport';
 import { isWithin } from '../../../utils/days';
 import { shortDayName } from '../../../utils/dayWords';
-import { formatDuration } from '../../../utils/format';
+import { formatSpan } from '../../../utils/format';
 import { periodsIn } from '../../../utils/periods';
 import { totalOf, totalsByPeriod } from '../../../utils/totals';
 import { BarChart } from './BarChart';
@@ -67,12 +67,12 @@ export function PeriodCard({ unit, period, parts, onTurn, onOpen }) {
             {captioned(caption())}
           </AppText>
           <AppText variant="title" tabular testID="period-total">
-            {formatDuration(chosen ? chosen.ms : totalOf(bars))}
+            {formatSpan(chosen ? chosen.ms : totalOf(bars))}
           </AppText>
         </View>
         {!chosen && goalMs > 0 && (
           <AppText variant="detail" weight="medium" color="goalText">
-            Goal {formatDuration(goalMs)}
+            Goal {formatSpan(goalMs)}
           </AppText>
         )}
         {chosen && (

@@ -3,7 +3,7 @@ import { StatTile, StatTiles } from '../../../components/StatTile';
 import { SPACE } from '../../../constants/theme';
 import { useHistoryFilter } from '../../../context/historyFilter';
 import { useGoal } from '../../../context/progress';
-import { formatCount, formatDuration, formatNumber } from '../../../utils/format';
+import { formatCount, formatSpan, formatNumber } from '../../../utils/format';
 import { periodFigures } from '../../../utils/totals';
 
 export function PeriodTiles({ period, parts }) {
@@ -14,8 +14,8 @@ export function PeriodTiles({ period, parts }) {
   return (
     <View style={styles.rows} testID="period-figures">
       <StatTiles>
-        <StatTile icon="pulse-outline" label="Daily average" value={formatDuration(averageMs)} />
-        <StatTile icon="trophy-outline" label="Best day" value={formatDuration(bestDayMs)} />
+        <StatTile icon="pulse-outline" label="Daily average" value={formatSpan(averageMs)} />
+        <StatTile icon="trophy-outline" label="Best day" value={formatSpan(bestDayMs)} />
       </StatTiles>
       <StatTiles>
         <StatTile

@@ -6,7 +6,7 @@ import { Group } from '../../../components/Group';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { SPACE } from '../../../constants/theme';
 import { useViewport } from '../../../context/viewport';
-import { formatCount, formatDuration } from '../../../utils/format';
+import { formatCount, formatSpan } from '../../../utils/format';
 import { subjectLabel } from '../../../utils/subjects';
 import { totalOf, totalsBySubject } from '../../../utils/totals';
 
@@ -49,7 +49,7 @@ function SubjectTotal({ name, ms, totalMs, color }) {
           {name}
         </AppText>
         <AppText variant="detail" color="quiet" tabular>
-          <AppText weight="semibold">{formatDuration(ms)}</AppText> · {percent || '<1'}%
+          <AppText weight="semibold">{formatSpan(ms)}</AppText> · {percent || '<1'}%
         </AppText>
       </View>
       <ProgressBar share={ms / totalMs} color={color} />

@@ -9,7 +9,7 @@ import { useCameraPermission } from '../../../context/cameraStage';
 import { useRecorder } from '../../../context/recording';
 import { useServices } from '../../../context/services';
 import { useViewport } from '../../../context/viewport';
-import { formatTime } from '../../../utils/format';
+import { formatTimeOfDay } from '../../../utils/format';
 import { toWallTime } from '../../../utils/session';
 import { CameraScreen } from '../CameraScreen';
 import { CameraWindow } from '../CameraWindow';
@@ -37,7 +37,7 @@ export function Recording({ session }) {
     recorder.end();
   }
 
-  const since = `Since ${formatTime(toWallTime(session, session.startedAt), locale.uses24HourClock())}`;
+  const since = `Since ${formatTimeOfDay(toWallTime(session, session.startedAt), locale.uses24HourClock())}`;
   const title = session.subject || 'Studying';
   const figures = session.videoEnabled && (
     <Figures>

@@ -5,13 +5,13 @@ import { TYPICAL_SESSION_MS } from '../../../constants/limits';
 import { SPACE } from '../../../constants/theme';
 import { useSettings } from '../../../context/settings';
 import { estimateClip } from '../../../utils/estimate';
-import { formatClipLength, formatDuration, formatEstimate } from '../../../utils/format';
+import { formatClipLength, formatSpan, formatEstimate } from '../../../utils/format';
 
 /** The interval, and the clip that it gives. */
 export function Plan({ style }) {
   const [settings] = useSettings();
   const { bytes, seconds } = estimateClip(TYPICAL_SESSION_MS, settings);
-  const estimate = `${formatEstimate(bytes)} / ${formatClipLength(seconds)} per ${formatDuration(TYPICAL_SESSION_MS)}`;
+  const estimate = `${formatEstimate(bytes)} / ${formatClipLength(seconds)} per ${formatSpan(TYPICAL_SESSION_MS)}`;
   return (
     <Card accessible style={[styles.card, style]}>
       <AppText variant="overline" color="quiet">

@@ -4,7 +4,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Row } from '../../../components/Row';
 import { useServices } from '../../../context/services';
 import { planImport } from '../../../utils/csv/plan';
-import { formatDuration } from '../../../utils/format';
+import { formatSpan } from '../../../utils/format';
 import { useJob } from './job';
 import { PagedGroup } from './PagedGroup';
 import { PreviewSheet } from './PreviewSheet';
@@ -106,7 +106,7 @@ export function ImportSheet({ file, ...sheet }) {
                 key={line}
                 accessible
                 label={`Line ${line}`}
-                detail={`${cause} That takes ${formatDuration(sharedMs)} off it.`}
+                detail={`${cause} That takes ${formatSpan(sharedMs)} off it.`}
               />
             )}
           />

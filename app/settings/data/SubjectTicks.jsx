@@ -1,4 +1,4 @@
-import { formatCount, formatDuration } from '../../../utils/format';
+import { formatCount, formatSpan } from '../../../utils/format';
 import { subjectLabel } from '../../../utils/subjects';
 import { ChoiceRow } from './ChoiceRow';
 import { PagedGroup } from './PagedGroup';
@@ -27,7 +27,7 @@ export function SubjectTicks({ subjects, unticked, onChange }) {
           key={key}
           role="checkbox"
           label={subjectLabel(subject)}
-          detail={`${formatCount(count, 'session')} · ${formatDuration(studiedMs)}`}
+          detail={`${formatCount(count, 'session')} · ${formatSpan(studiedMs)}`}
           chosen={!unticked.has(key)}
           onPress={() => toggle(key)}
         />

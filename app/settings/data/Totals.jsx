@@ -2,7 +2,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Group } from '../../../components/Group';
 import { Row } from '../../../components/Row';
 import { StatTile, StatTiles } from '../../../components/StatTile';
-import { formatDuration, formatNumber } from '../../../utils/format';
+import { formatSpan, formatNumber } from '../../../utils/format';
 
 /** How much a file adds, then those of its `remarks`, each `{ label, detail, count }`, that apply. */
 export function Totals({ count, studiedMs, duplicates, remarks, whyNothing }) {
@@ -24,7 +24,7 @@ export function Totals({ count, studiedMs, duplicates, remarks, whyNothing }) {
           />
           <StatTile
             icon="time-outline"
-            value={formatDuration(studiedMs)}
+            value={formatSpan(studiedMs)}
             label="Total time"
             testID="preview-time"
           />

@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '../../../constants/limits';
-import { formatDate } from '../../../utils/format';
+import { formatFullDate } from '../../../utils/format';
 import { anchorTimesOf, gapsOf, isClipFinished, shutterTimesOf } from './inspect';
 import { launchPhone, startPhone } from './phone';
 
@@ -153,7 +153,7 @@ describe('frames', () => {
     phone.recorder.resume();
     await phone.wait(5 * SECOND);
     const words = phone.encoder.last.encode[1].labels.map(({ text }) => text).join(' ');
-    for (const part of ['00:00:10', '수학', formatDate(phone.clock.now())]) {
+    for (const part of ['00:00:10', '수학', formatFullDate(phone.clock.now())]) {
       expect(words).toContain(part);
     }
   });

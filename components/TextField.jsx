@@ -1,8 +1,8 @@
 import { StyleSheet, TextInput, View } from 'react-native';
-import { CORNER, SPACE } from '../constants/theme';
+import { CORNER, FONT, SPACE } from '../constants/theme';
 import { usePalette, useWellColor } from '../context/palette';
 import { limitText } from '../utils/text';
-import { AppText, useTextStyle } from './AppText';
+import { AppText, useFontSize } from './AppText';
 import { Icon } from './Icon';
 
 /** `most` limits the characters typed. With an `icon`, the label is for screen readers only. */
@@ -16,7 +16,7 @@ export function TextField({
   ...props
 }) {
   const palette = usePalette();
-  const { fontFamily, fontSize } = useTextStyle('heading', { weight: 'regular' });
+  const fontSize = useFontSize('heading');
   return (
     <View style={[styles.field, style]}>
       {!icon && (
@@ -35,7 +35,7 @@ export function TextField({
           onChangeText={(text) => onChangeText(limitText(text.trimStart(), most))}
           style={[
             styles.input,
-            { fontFamily, fontSize, color: palette.text, backgroundColor: useWellColor() },
+            { fontSize, color: palette.text, backgroundColor: useWellColor() },
             icon && styles.afterIcon,
             multiline && styles.multiline,
           ]}
@@ -56,6 +56,7 @@ const styles = StyleSheet.create({
   label: { paddingHorizontal: SPACE.xs },
   well: { justifyContent: 'center' },
   input: {
+    fontFamily: FONT.regular,
     width: '100%',
     minHeight: 48,
     paddingHorizontal: SPACE.lg,

@@ -14,5 +14,10 @@ export function createCameraPermission({ cameraKit, appState }) {
   const refresh = () => learn(cameraKit.getPermission());
   appState.subscribe((current) => current === 'active' && refresh());
 
-  return { state, refresh, request: () => learn(cameraKit.requestPermission()) };
+  // A double tap asks once.
+  let asking = null;
+  const request = () =>
+    (asking ??= learn(cameraKit.requestPermission()).finally(() => (asking = null)));
+
+  return { state, refresh, request };
 }

@@ -58,4 +58,6 @@ export const formatFullDate = (time) => dayjs(time).format('D MMM YYYY');
 
 /** "Thursday, 7 January", with the year when it is not this one. */
 export const formatDay = (time, now) =>
-  dayjs(time).format(dayjs(time).isSame(now, 'year') ? 'dddd, D MMMM' : 'dddd, D MMMM YYYY');
+  dayjs(time).format(
+    dayjs(time).year() === dayjs(now).year() ? 'dddd, D MMMM' : 'dddd, D MMMM YYYY',
+  );

@@ -15,6 +15,9 @@ function plainTextOf(session) {
   return plainTexts.get(session);
 }
 
+/** Does the slow part of a first search ahead of it. */
+export const prepareSearch = (sessions) => sessions.forEach(plainTextOf);
+
 /** The sessions whose subject and note hold every word of the query between them. */
 export function searchSessions(sessions, query) {
   const words = plain(query).split(/\s+/).filter(Boolean);

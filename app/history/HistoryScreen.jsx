@@ -1,8 +1,9 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useHistoryFilter } from '../../context/historyFilter';
 import { useServices } from '../../context/services';
 import { groupByDate } from '../../utils/grouping';
-import { searchSessions } from '../../utils/search';
+import { prepareSearch, searchSessions } from '../../utils/search';
+import { inSlices } from '../../utils/slices';
 import { AddSessionSheet } from './AddSessionSheet';
 import { DeleteSessionDialog } from './DeleteDialogs';
 import { DayHeading } from './list/DayHeading';
@@ -13,11 +14,18 @@ import { ListScreen } from './ListScreen';
 
 export function HistoryScreen({ navigation }) {
   const { daySessions, calendar, subject, day } = useHistoryFilter();
-  const uses24HourClock = useServices().locale.uses24HourClock();
+  const { clock, locale } = useServices();
+  const uses24HourClock = locale.uses24HourClock();
   const list = useRef(null);
   const [query, setQuery] = useState(null);
   const [adding, setAdding] = useState(false);
   const [doomed, setDoomed] = useState(null);
+
+  const searching = query !== null;
+  useEffect(() => {
+    // While the keyboard comes up.
+    if (searching) inSlices(daySessions, { clock }, prepareSearch);
+  }, [searching, daySessions, clock]);
 
   const listed = useMemo(() => searchSessions(daySessions, query ?? ''), [daySessions, query]);
   const groups = useMemo(() => groupByDate(listed, calendar), [listed, calendar]);

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useDeferredValue, useLayoutEffect } from 'react';
 import { useRecorder } from '../../context/recording';
 import { useServices } from '../../context/services';
 import { Recording } from './recording/Recording';
@@ -11,6 +11,8 @@ export function SessionScreen({ navigation }) {
   const session = useRecorder((s) => s.session);
   const ended = useRecorder((s) => s.ended);
   const interrupted = useRecorder((s) => s.interrupted);
+  // The summary is painted before setup is built again beneath it.
+  const justRan = useDeferredValue(session !== null);
 
   useLayoutEffect(() => {
     if (!ended) return;
@@ -19,7 +21,7 @@ export function SessionScreen({ navigation }) {
   }, [ended, navigation, recorder]);
 
   if (session) return <Recording session={session} />;
-  if (ended) return null;
+  if (ended || justRan) return null;
   return (
     <>
       <Setup />

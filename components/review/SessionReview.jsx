@@ -8,6 +8,7 @@ import { useViewport } from '../../context/viewport';
 import { formatDay, formatSpan } from '../../utils/format';
 import { toWallTime } from '../../utils/session';
 import { subjectLabel } from '../../utils/subjects';
+import { AfterFirstPaint } from '../AfterFirstPaint';
 import { GapList } from '../GapList';
 import { Group } from '../Group';
 import { Row } from '../Row';
@@ -89,25 +90,27 @@ export function SessionReview({ session, title, back, figures, fields, actions, 
         {!fitsThree && figures}
         {session.frameCount > 0 && <ClipFigures session={session} />}
       </View>
-      <SubjectField {...subject} />
-      {fields}
-      {gaps && (gaps.length > 0 || session.origin === 'timed') && (
-        <GapList
-          title={session.videoEnabled ? 'Gaps in the video' : 'Pauses'}
-          session={session}
-          gaps={gaps}
-          onPressGap={ready ? showCut : undefined}
-        />
-      )}
-      <Group>
-        <Row
-          icon="create-outline"
-          label="Change the end"
-          detail="I forgot to press End"
-          onPress={() => setChangingEnd(true)}
-        />
-      </Group>
-      {actions}
+      <AfterFirstPaint>
+        <SubjectField {...subject} />
+        {fields}
+        {gaps && (gaps.length > 0 || session.origin === 'timed') && (
+          <GapList
+            title={session.videoEnabled ? 'Gaps in the video' : 'Pauses'}
+            session={session}
+            gaps={gaps}
+            onPressGap={ready ? showCut : undefined}
+          />
+        )}
+        <Group>
+          <Row
+            icon="create-outline"
+            label="Change the end"
+            detail="I forgot to press End"
+            onPress={() => setChangingEnd(true)}
+          />
+        </Group>
+        {actions}
+      </AfterFirstPaint>
       {changingEnd && (
         <Sheet title="Change the end" onClose={() => setChangingEnd(false)}>
           <EndForm session={session} onSaved={() => setChangingEnd(false)} />

@@ -6,7 +6,7 @@ import { expect, test } from './support/app';
 
 const FRAME = { width: 720, height: 1280 };
 const [CLOCK] = clockLabels({ time: '00:00:00' }, FRAME.width, FRAME.height);
-const PATCH = { x: CLOCK.x + CLOCK.padding, y: CLOCK.y, width: 240, height: CLOCK.height };
+const PATCH = { x: CLOCK.x + CLOCK.padding, y: CLOCK.y, width: 340, height: CLOCK.height };
 
 /** The blue channel, in which the wooden desk is darkest, where the clock is drawn. */
 function patchOf(clipPath, frameIndex) {

@@ -3,7 +3,7 @@
 // and the number below, in binary. Lengths are in twelfths of the card's short side.
 import { ffmpeg } from './ffmpeg';
 
-export const COLOURS = {
+const COLOURS = {
   grey: [128, 128, 128],
   white: [255, 255, 255],
   black: [0, 0, 0],

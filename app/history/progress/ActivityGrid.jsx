@@ -11,7 +11,7 @@ import { Chart, ChartLabel } from './Chart';
 
 const LEAST_PITCH = 14.5;
 const GAP = 3;
-const RADIUS = 3;
+const CELL_CORNER = 3;
 /** Room for the weekdays at the left and the months above. */
 const MARGIN = 18;
 const LABELLED_ROWS = [0, 2, 4, 6];
@@ -20,9 +20,10 @@ const OPACITY_OF_SHADE = [0.6, 0.3, 0.5, 0.75, 1];
 export const weeksThatFit = (width) => Math.floor((width - MARGIN) / LEAST_PITCH);
 
 function roundedSquare({ x, y }, size) {
-  const side = size - 2 * RADIUS;
-  const turn = (dx, dy) => `a${RADIUS} ${RADIUS} 0 0 1 ${dx * RADIUS} ${dy * RADIUS}`;
-  return `M${x + RADIUS} ${y}h${side}${turn(1, 1)}v${side}${turn(-1, 1)}h${-side}${turn(-1, -1)}v${-side}${turn(1, -1)}z`;
+  const side = size - 2 * CELL_CORNER;
+  const turn = (dx, dy) =>
+    `a${CELL_CORNER} ${CELL_CORNER} 0 0 1 ${dx * CELL_CORNER} ${dy * CELL_CORNER}`;
+  return `M${x + CELL_CORNER} ${y}h${side}${turn(1, 1)}v${side}${turn(-1, 1)}h${-side}${turn(-1, -1)}v${-side}${turn(1, -1)}z`;
 }
 
 /** A square for each day and a column for each week of `page`. A ring marks the day in view. */
@@ -87,7 +88,7 @@ export function ActivityGrid({ width, page, parts, today, chosen, onChoose }) {
           y={cornerOf(ringed).y - 1}
           width={size + 2}
           height={size + 2}
-          rx={RADIUS + 1}
+          rx={CELL_CORNER + 1}
           fill="none"
           stroke={chosen === null ? palette.quiet : palette.text}
           strokeWidth={chosen === null ? 1 : 2}

@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Text } from 'react-native-svg';
-import { useTextStyle } from '../../../components/AppText';
+import { useFontSize } from '../../../components/AppText';
+import { FONT, SPACE } from '../../../constants/theme';
 import { useGutters } from '../../../components/ScreenFrame';
-import { SPACE } from '../../../constants/theme';
 import { usePalette } from '../../../context/palette';
 import { useViewport } from '../../../context/viewport';
 
@@ -15,7 +15,10 @@ export const useChartWidth = () =>
   useViewport().width - 2 * (useGutters().paddingHorizontal + SPACE.lg);
 
 /** Labels grow only a little with the phone's text size, since the chart cannot grow with them. */
-export const useLabelStyle = () => useTextStyle('small', { mostScale: 1.2 });
+export const useLabelStyle = () => ({
+  fontFamily: FONT.medium,
+  fontSize: useFontSize('small', 1.2),
+});
 
 /** A drawing that a screen reader hears as `words`. `onTap` gets the point that was touched. */
 export function Chart({ width, height, words, onTap, testID, children }) {

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { ErrorText } from '../../../components/ErrorText';
 import { Group } from '../../../components/Group';
 import { SubjectField } from '../../../components/SubjectField';
 import { SwitchRow } from '../../../components/SwitchRow';
@@ -42,15 +41,12 @@ export function Setup() {
       fact={formatDay(clock.now(), clock.now())}
       title={landscape ? undefined : 'New session'}
       footer={
-        <>
-          <ErrorText message={start.error} />
-          <Button
-            icon="play"
-            label="Start"
-            onPress={timerOnly ? start.timeOnly : start.film}
-            style={landscape && styles.underThumb}
-          />
-        </>
+        <Button
+          icon="play"
+          label="Start"
+          onPress={timerOnly ? start.timeOnly : start.film}
+          style={landscape && styles.underThumb}
+        />
       }
     >
       <View style={[styles.column, landscape && styles.columns]}>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useAttempt } from '../../../context/attempt';
 import { useCameraPermission } from '../../../context/cameraStage';
 import { useServices } from '../../../context/services';
 
@@ -11,28 +10,26 @@ import { useServices } from '../../../context/services';
 export function useStart(choices) {
   const { recorder, cameraPermission, haptics } = useServices();
   const permission = useCameraPermission();
-  const { attempt, error } = useAttempt('The session could not start. Please try again.');
   const [obstacle, setObstacle] = useState(null);
 
   function begin(videoEnabled) {
     Keyboard.dismiss();
     haptics.tap();
-    return recorder.start({ ...choices, videoEnabled });
+    recorder.start({ ...choices, videoEnabled });
   }
 
-  async function checkAndFilm() {
+  async function film() {
     const status = permission === 'undetermined' ? await cameraPermission.request() : permission;
     const found = status === 'granted' ? await recorder.lacksRoom() : { denied: true };
     if (found) setObstacle(found);
-    else await begin(true);
+    else begin(true);
   }
 
   return {
-    error,
     obstacle,
     dismiss: () => setObstacle(null),
-    film: () => attempt(checkAndFilm),
-    filmAnyway: () => attempt(() => begin(true)),
-    timeOnly: () => attempt(() => begin(false)),
+    film,
+    filmAnyway: () => begin(true),
+    timeOnly: () => begin(false),
   };
 }

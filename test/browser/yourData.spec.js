@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { MB, MINUTE, SECOND } from '../../constants/limits';
 import { studyLog } from '../support/studyLog';
+import { decodeClip } from '../support/ffmpeg';
 import { expect, test } from './support/app';
 import { pickFile } from './support/picker';
 
@@ -74,6 +75,43 @@ test('the safety copy brings the history back after the store is wiped', async (
   await app.relaunch();
   expect(await storedSessions(page)).toEqual(before);
   await expect(app.button('Restore history')).toBeHidden();
+});
+
+test('the safety copy is offered until it is discarded, which asks first', async ({
+  app,
+  page,
+}) => {
+  await app.phone('seedHistory', 30);
+  await app.skip(MINUTE);
+  await wipeStore(page, app);
+  await app.press('Dismiss');
+  await app.relaunch();
+  await app.press('Discard the copy');
+  await app.press('Discard');
+  await app.relaunch();
+  await expect(app.button('Restore history')).toBeHidden();
+  expect(await storedSessions(page)).toEqual([]);
+});
+
+test('deleting all videos keeps the history and the running session’s clip', async ({ app }) => {
+  await app.start('Biology');
+  await app.wait(MINUTE);
+  await app.end();
+  await app.press('Done');
+  await app.tab('Session');
+  await app.start('French');
+  await app.tab('Settings');
+  await app.press('Delete all videos (keep history)');
+  await app.press('Delete all videos');
+
+  await app.tab('History');
+  await app.id('history-row').click();
+  await expect(app.text('Video unavailable')).toBeVisible();
+  await expect(app.id('studied-time')).toHaveText('1:00');
+  await app.wait(MINUTE);
+  await app.tab('Session');
+  await app.end();
+  expect(decodeClip((await app.share()).path)).toHaveLength(16);
 });
 
 test('an export imports back to the same sessions on a new phone', async ({ app, page }) => {

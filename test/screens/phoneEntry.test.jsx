@@ -2,6 +2,7 @@ import { isIos, phone } from './nativeSide';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import { AccessibilityInfo } from 'react-native';
 import { GAP_LABELS } from '../../constants/gaps';
 import { readWithMp4box } from '../support/mp4box';
 import { openApp, press, wait } from './phoneApp';
@@ -132,4 +133,18 @@ test('gives the brightness back when a dimmed session ends', async () => {
   expect(phone.brightness()).toBeLessThan(0.1);
   await end();
   expect(phone.brightness()).toBe(0.7);
+});
+
+test('tells a screen reader of a gap, and of no tick or frame', async () => {
+  const said = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await play('20');
+  expect(said).not.toHaveBeenCalled();
+  await play(`${scriptOf(SEQUENCES['a lock'])} 4`);
+  expect(said).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^Video paused .+–.+ \(screen locked\)$/),
+  );
+  said.mockClear();
+  await play('20');
+  expect(said).not.toHaveBeenCalled();
+  await end();
 });

@@ -56,7 +56,9 @@ test('shows recovery, History and Settings with no bare text, second modal or wa
   await visit('Close', 'Discard', 'Choose a day', 'Close', 'Progress', 'Back');
   await visit('Rename or merge', 'Rename Biology', 'Close', 'Back');
   await visit(/^Biology, /, 'Change the end', 'Close', 'Delete', 'Delete session');
-  await visit('Settings', 'Delete all videos (keep history)', 'Cancel', 'Session');
+  await visit('Settings');
+  expect(screen.getByLabelText('Delete all videos (keep history)')).toBeDisabled();
+  await visit('Session');
 
   for (const complaint of complaints) expect(complaint).not.toHaveBeenCalled();
 });

@@ -25,9 +25,8 @@ async function changePhone(page, app) {
   await app.tab('Settings');
 }
 
-test.beforeEach(async ({ app, page }) => {
+test.beforeEach(async ({ app }) => {
   await app.open();
-  await page.clock.resume();
 });
 
 test('a backup brings sessions and settings to a new phone, once', async ({ app, page }) => {

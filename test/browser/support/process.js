@@ -15,7 +15,7 @@ export async function storeOnDisk(page, profile) {
       .filter((entry) => entry.isFile())
       .map((entry) => path.join(entry.parentPath, entry.name))
       .some((file) => /Local ?Storage/.test(file) && readFileSync(file).includes(mark));
-  await expect.poll(holdsMark, { timeout: 90_000 }).toBe(true);
+  await expect(() => expect(holdsMark()).toBe(true)).toPass({ timeout: 90_000 });
 }
 
 /** Kills every process of this context's browser, with no chance to tidy up. */

@@ -1,8 +1,6 @@
 import { daysIn, isWithin } from './days';
 import { sumOf } from './numbers';
-import { toSessionTime, toWallTime } from './session';
-
-const firstMoment = (session) => toWallTime(session, session.startedAt);
+import { toSessionTime, toWallTime, wallStart } from './session';
 
 // A session that ends on the stroke of midnight has no part in the new day.
 const lastMoment = (session) =>
@@ -12,7 +10,7 @@ const overlap = (from, to, otherFrom, otherTo) =>
   Math.max(0, Math.min(to, otherTo) - Math.max(from, otherFrom));
 
 export const sessionRange = (session, calendar) => ({
-  first: calendar.dayOf(firstMoment(session)),
+  first: calendar.dayOf(wallStart(session)),
   last: calendar.dayOf(lastMoment(session)),
 });
 
@@ -21,7 +19,7 @@ export function historyRange(sessions, calendar) {
   let from = calendar.startOf(calendar.today);
   let to = from;
   for (const session of sessions) {
-    from = Math.min(from, firstMoment(session));
+    from = Math.min(from, wallStart(session));
     to = Math.max(to, lastMoment(session));
   }
   return { first: calendar.dayOf(from), last: calendar.dayOf(to) };
@@ -31,7 +29,7 @@ export function historyRange(sessions, calendar) {
 export function sessionsTouching(sessions, range, calendar) {
   const from = calendar.startOf(range.first);
   const to = calendar.startOf(range.last + 1);
-  return sessions.filter((session) => lastMoment(session) >= from && firstMoment(session) < to);
+  return sessions.filter((session) => lastMoment(session) >= from && wallStart(session) < to);
 }
 
 /** How long the session ran on that day, less its pauses. */

@@ -1,8 +1,6 @@
 import { createCalendar } from './days';
-import { toWallTime } from './session';
+import { wallStart } from './session';
 import { subjectKey } from './subjects';
-
-const wallStart = (session) => toWallTime(session, session.startedAt);
 
 /**
  * Sessions, newest first, grouped by the local date on which they started. A group is worked out

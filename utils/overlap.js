@@ -1,9 +1,9 @@
 import { lastIndexWhere } from './bisect';
-import { toWallTime } from './session';
+import { toWallTime, wallStart } from './session';
 
 /** When a session took place by the phone's clock. One that still runs lasts until `now`. */
 export const wallRange = (session, now) => ({
-  from: toWallTime(session, session.startedAt),
+  from: wallStart(session),
   to: session.endedAt === null ? now : toWallTime(session, session.endedAt),
 });
 

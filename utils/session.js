@@ -36,6 +36,9 @@ export const isFinished = ({ status }) => status === 'completed' || status === '
 export const toSessionTime = (session, wallTime) => wallTime - session.clockOffsetMs;
 export const toWallTime = (session, sessionTime) => sessionTime + session.clockOffsetMs;
 
+/** The start, as it is shown to the student. */
+export const wallStart = (session) => toWallTime(session, session.startedAt);
+
 /** `now` is in session time, and is needed only while the session runs. */
 export const wallSpan = (session, now) => Math.max(0, (session.endedAt ?? now) - session.startedAt);
 

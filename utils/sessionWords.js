@@ -1,9 +1,9 @@
 import dayjs from 'dayjs';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { HOUR } from '../constants/limits';
 import { formatCount, formatFullDate, formatSpan, formatTimeOfDay } from './format';
 import { sumOf } from './numbers';
-import { toWallTime } from './session';
+import { toWallTime, wallStart } from './session';
+import { limitText } from './text';
 
 /** What sets a session apart from one that was timed here from start to end, as badges. */
 export const sessionMarks = (session) =>
@@ -19,7 +19,7 @@ export const exactTimeOfDay = (session, time, uses24HourClock) =>
 
 /** "7 Jan 2027, 14:02" */
 export function startWords(session, uses24HourClock) {
-  const start = toWallTime(session, session.startedAt);
+  const start = wallStart(session);
   return `${formatFullDate(start)}, ${formatTimeOfDay(start, uses24HourClock)}`;
 }
 
@@ -29,18 +29,12 @@ const UNSAFE_IN_NAME = /[\0-\x1f\x7f-\x9f/\\:*?"<>|%#\u200e\u200f\u202a-\u202e\u
 // At three bytes each, this many leave room for the rest within a file name's 255.
 const MOST_NAME_UNITS = 64;
 
-function namePart(text) {
-  let part = '';
-  for (const character of splitGraphemes(text.replace(UNSAFE_IN_NAME, ' '))) {
-    if (part.length + character.length > MOST_NAME_UNITS) break;
-    part += character;
-  }
-  return part.trim();
-}
+const namePart = (text) =>
+  limitText(text.replace(UNSAFE_IN_NAME, ' '), MOST_NAME_UNITS, MOST_NAME_UNITS).trim();
 
 /** "Deskreel 2027-01-07 14.02 Organic chemistry.mp4". Such names sort by date. */
 export function clipFileName(session) {
-  const started = dayjs(toWallTime(session, session.startedAt)).format('YYYY-MM-DD HH.mm');
+  const started = dayjs(wallStart(session)).format('YYYY-MM-DD HH.mm');
   return `${`Deskreel ${started} ${namePart(session.subject)}`.replace(/[. ]+$/, '')}.mp4`;
 }
 

@@ -5,12 +5,12 @@ import { MAX_NOTE_LENGTH, MAX_SUBJECT_LENGTH } from '../constants/limits';
 const MOST_UNITS_PER_CHARACTER = 16;
 
 /** Cuts text to so many characters as a reader counts them, never through an emoji or accent. */
-export function limitText(text, most) {
+export function limitText(text, most, mostUnits = most * MOST_UNITS_PER_CHARACTER) {
   if (text.length <= most) return text;
   let end = 0;
   let count = 0;
   for (const character of splitGraphemes(text)) {
-    if (count++ === most || end + character.length > most * MOST_UNITS_PER_CHARACTER) break;
+    if (count++ === most || end + character.length > mostUnits) break;
     end += character.length;
   }
   return text.slice(0, end);

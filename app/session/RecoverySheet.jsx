@@ -11,7 +11,7 @@ import { SPACE } from '../../constants/theme';
 import { useAttempt } from '../../context/attempt';
 import { useServices } from '../../context/services';
 import { formatDay, formatElapsed, formatTimeOfDay } from '../../utils/format';
-import { toWallTime } from '../../utils/session';
+import { toWallTime, wallStart } from '../../utils/session';
 
 /** Says what became of a session that the phone cut short, and asks what to do with it. */
 export function RecoverySheet({ session, canContinue }) {
@@ -47,7 +47,7 @@ export function RecoverySheet({ session, canContinue }) {
       </AppText>
       <StatTiles>
         <StatTile value={formatElapsed(session.studiedMs)} label="Kept" />
-        <StatTile value={time(toWallTime(session, session.startedAt))} label="Started" />
+        <StatTile value={time(wallStart(session))} label="Started" />
       </StatTiles>
       <ErrorText message={error} />
       <View style={styles.choices}>

@@ -6,7 +6,7 @@ import { useClip, useTimeline } from '../../context/review';
 import { useServices } from '../../context/services';
 import { useViewport } from '../../context/viewport';
 import { formatDay, formatSpan } from '../../utils/format';
-import { toWallTime } from '../../utils/session';
+import { wallStart } from '../../utils/session';
 import { subjectLabel } from '../../utils/subjects';
 import { AfterFirstPaint } from '../AfterFirstPaint';
 import { GapList } from '../GapList';
@@ -60,7 +60,7 @@ export function SessionReview({ session, title, back, figures, fields, actions, 
   );
   // On its side, a phone has no room for the clip's controls below the clip.
   const [besideClip, belowClip] = landscape && hasClip ? [bar, times] : [times, bar];
-  const day = formatDay(toWallTime(session, session.startedAt), clock.now());
+  const day = formatDay(wallStart(session), clock.now());
 
   return (
     <Screen

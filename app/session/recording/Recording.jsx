@@ -10,7 +10,7 @@ import { useRecorder } from '../../../context/recording';
 import { useServices } from '../../../context/services';
 import { useViewport } from '../../../context/viewport';
 import { formatTimeOfDay } from '../../../utils/format';
-import { toWallTime } from '../../../utils/session';
+import { wallStart } from '../../../utils/session';
 import { CameraScreen } from '../CameraScreen';
 import { CameraWindow } from '../CameraWindow';
 import { ClockFace } from './ClockFace';
@@ -37,7 +37,7 @@ export function Recording({ session }) {
     recorder.end();
   }
 
-  const since = `Since ${formatTimeOfDay(toWallTime(session, session.startedAt), locale.uses24HourClock())}`;
+  const since = `Since ${formatTimeOfDay(wallStart(session), locale.uses24HourClock())}`;
   const title = session.subject || 'Studying';
   const figures = session.videoEnabled && (
     <Figures>

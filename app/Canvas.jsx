@@ -49,7 +49,7 @@ export function Canvas({ children }) {
         <View
           ref={rootRef}
           collapsable={false}
-          style={[styles.fill, { transform: [{ translateX }, { translateY }] }]}
+          style={[styles.fill, styles.clipped, { transform: [{ translateX }, { translateY }] }]}
         >
           {children}
         </View>

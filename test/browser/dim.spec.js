@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '../../constants/limits';
+import { readPictures } from '../support/ffmpeg';
 import { expect, test } from './support/app';
 import { countWork } from './support/counters';
 
@@ -92,4 +93,25 @@ test('no timer fires when idle or in the background', async ({ app, page }) => {
   await app.start();
   await app.phone('leave', 'lock');
   expect(await quietMinutes(), 'locked').toBe(0);
+});
+
+test('drifting uncovers none of a camera that lies below the fold', async ({
+  app,
+  page,
+}, testInfo) => {
+  const size = { width: 320, height: 568 };
+  await page.setViewportSize(size);
+  await app.open();
+  await app.phone('setTextScale', 2);
+  await app.start('Organic chemistry mechanisms and synthesis revision');
+  await app.phone('leave', 'lock');
+  await app.skip(MINUTE);
+  await app.phone('comeBack');
+  await app.press('Dim');
+  await app.wait(MINUTE);
+
+  const path = testInfo.outputPath('dim.png');
+  await page.screenshot({ path });
+  const [{ at }] = readPictures(path, size);
+  expect(at(size.width / 2, size.height - 1)).toEqual([0, 0, 0]);
 });
